@@ -6,6 +6,10 @@ export interface Collection extends LanguagePair {
   updatedAt: string;
 }
 
+export interface CountedCollection extends Collection {
+  phraseCount: number;
+}
+
 export type TranslationOrigin = 'machine' | 'edited' | 'manual';
 export type RomanizationOrigin = 'none' | 'suggested' | 'edited';
 

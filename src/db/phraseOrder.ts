@@ -1,0 +1,78 @@
+import { type Move, sortIndexBetween } from '@/phrasebook/ordering';
+
+import type { Connection } from './Connection';
+
+/** The list's order, which the index `phrases_in_order` serves. */
+const ORDER_KEY = 'sort_index, created_at, id';
+
+export interface OrderKey {
+  sortIndex: number;
+  createdAt: string;
+  id: string;
+}
+
+/** SQL and values for a collection's rows in order, from the top or past a row. */
+export function rowsAfter(collectionId: string, after: OrderKey | null) {
+  const past = after ? `AND (${ORDER_KEY}) > (?, ?, ?)` : '';
+  return {
+    from: `FROM phrases WHERE collection_id = ? ${past} ORDER BY ${ORDER_KEY}`,
+    values: after
+      ? [collectionId, after.sortIndex, after.createdAt, after.id]
+      : [collectionId],
+  };
+}
+
+/** Writes one row, unless its neighbours leave no room. Call in a transaction. */
+export async function storeMove(
+  sql: Connection,
+  collectionId: string,
+  { id, afterId }: Move,
+): Promise<void> {
+  const above = afterId === null ? null : await orderKeyOf(sql, afterId);
+  const { from, values } = rowsAfter(collectionId, above);
+  const [below] = await sql.getAllAsync<Omit<OrderKey, 'createdAt'>>(
+    `SELECT id, sort_index AS sortIndex ${from} LIMIT 1`,
+    values,
+  );
+  if (below?.id === id) return;
+
+  const sortIndex = sortIndexBetween(
+    above?.sortIndex ?? null,
+    below?.sortIndex ?? null,
+  );
+  const { changes } = await sql.runAsync(
+    `UPDATE phrases SET sort_index = coalesce(?, sort_index)
+     WHERE id = ? AND collection_id = ?`,
+    [sortIndex, id, collectionId],
+  );
+  if (changes === 0) throw new Error('The moved phrase no longer exists');
+  if (sortIndex === null) await renumber(sql, collectionId, { id, afterId });
+}
+
+async function orderKeyOf(sql: Connection, id: string): Promise<OrderKey> {
+  const [key] = await sql.getAllAsync<OrderKey>(
+    `SELECT sort_index AS sortIndex, created_at AS createdAt, id
+     FROM phrases WHERE id = ?`,
+    [id],
+  );
+  if (!key) throw new Error('The phrase above no longer exists');
+  return key;
+}
+
+/** Numbers the rows 1..n. The moved row sorts by the key of the row above it. */
+async function renumber(sql: Connection, collectionId: string, move: Move) {
+  await sql.runAsync(
+    `UPDATE phrases SET sort_index = renumbered.position
+     FROM (
+       SELECT phrase.id, row_number() OVER (
+         ORDER BY place.sort_index, place.created_at, place.id,
+           phrase.id <> place.id
+       ) AS position
+       FROM phrases AS phrase
+       JOIN phrases AS place ON place.id = iif(phrase.id = ?, ?, phrase.id)
+       WHERE phrase.collection_id = ?
+     ) AS renumbered
+     WHERE phrases.id = renumbered.id`,
+    [move.id, move.afterId, collectionId],
+  );
+}

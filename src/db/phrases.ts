@@ -1,0 +1,83 @@
+import type { Phrase, PhraseContent } from '@/phrasebook/model';
+import type { Move } from '@/phrasebook/ordering';
+
+import { markCollectionChanged } from './collections';
+import type { Connection } from './Connection';
+import { type OrderKey, rowsAfter, storeMove } from './phraseOrder';
+import type { WorkQueue } from './workQueue';
+
+const COLUMNS = `id, collection_id AS collectionId, source_text AS sourceText,
+  translation, romanization, translation_origin AS translationOrigin,
+  romanization_origin AS romanizationOrigin, sort_index AS sortIndex,
+  created_at AS createdAt, updated_at AS updatedAt`;
+
+const CONTENT_COLUMNS = `source_text, translation, romanization,
+  translation_origin, romanization_origin`;
+
+const contentValues = (content: PhraseContent) => [
+  content.sourceText,
+  content.translation,
+  content.romanization,
+  content.translationOrigin,
+  content.romanizationOrigin,
+];
+
+export function phrasesTable(queue: WorkQueue, newId: () => string) {
+  function change<T>(
+    collectionId: string,
+    work: (sql: Connection, now: string) => Promise<T>,
+  ) {
+    return queue.write(async sql => {
+      const now = new Date().toISOString();
+      const result = await work(sql, now);
+      await markCollectionChanged(sql, collectionId, now);
+      return result;
+    });
+  }
+
+  return {
+    /** Up to `limit` phrases in the user's order, from the top or past a row. */
+    readPage(collectionId: string, after: OrderKey | null, limit: number) {
+      const { from, values } = rowsAfter(collectionId, after);
+      return queue.read(sql =>
+        sql.getAllAsync<Phrase>(`SELECT ${COLUMNS} ${from} LIMIT ?`, [
+          ...values,
+          limit,
+        ]),
+      );
+    },
+
+    /** Adds a phrase at the bottom and resolves to its id. */
+    add: (collectionId: string, content: PhraseContent) =>
+      change(collectionId, async (sql, now) => {
+        const id = newId();
+        await sql.runAsync(
+          `INSERT INTO phrases (${CONTENT_COLUMNS},
+             id, created_at, updated_at, collection_id, sort_index)
+           VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, 1 + coalesce(
+             (SELECT max(sort_index) FROM phrases WHERE collection_id = ?), 0))`,
+          [...contentValues(content), id, now, now, collectionId, collectionId],
+        );
+        return id;
+      }),
+
+    update: (collectionId: string, id: string, content: PhraseContent) =>
+      change(collectionId, async (sql, now) => {
+        const { changes } = await sql.runAsync(
+          `UPDATE phrases SET (${CONTENT_COLUMNS}, updated_at)
+             = (?, ?, ?, ?, ?, ?)
+           WHERE id = ?`,
+          [...contentValues(content), now, id],
+        );
+        if (changes === 0) throw new Error('The phrase no longer exists');
+      }),
+
+    remove: (collectionId: string, id: string) =>
+      change(collectionId, async sql => {
+        await sql.runAsync('DELETE FROM phrases WHERE id = ?', [id]);
+      }),
+
+    move: (collectionId: string, move: Move) =>
+      change(collectionId, sql => storeMove(sql, collectionId, move)),
+  };
+}
