@@ -1,0 +1,64 @@
+import { LANGUAGES, type LangCode } from '@/phrasebook/languages';
+
+import type { Voice } from './Narrator';
+
+/** Three-letter codes from Android browsers, and Java's old one for Indonesian. */
+const LANGUAGE_ALIASES: Record<string, string> = {
+  ara: 'ar',
+  cmn: 'zh',
+  deu: 'de',
+  eng: 'en',
+  fra: 'fr',
+  hin: 'hi',
+  in: 'id',
+  ind: 'id',
+  ita: 'it',
+  jpn: 'ja',
+  kor: 'ko',
+  nld: 'nl',
+  pol: 'pl',
+  por: 'pt',
+  rus: 'ru',
+  spa: 'es',
+  tha: 'th',
+  tur: 'tr',
+  ukr: 'uk',
+  vie: 'vi',
+  zho: 'zh',
+};
+
+const CANTONESE = /^zho?-(.+-)?(hkg?|mo|mac|yue)(-|$)/;
+const QUALITIES: Voice['quality'][] = ['enhanced', 'standard', 'novelty'];
+
+function parseTag(reported: string) {
+  const tag = reported.toLowerCase().replace(/_/g, '-');
+  const [code = '', ...details] = tag.split('-');
+  return {
+    language: CANTONESE.test(tag) ? 'yue' : (LANGUAGE_ALIASES[code] ?? code),
+    details,
+  };
+}
+
+/** 0 for the exact tag, 1 for a variant from its region, 2 for the others. */
+function distance(details: string[], region: string | undefined) {
+  if (region === undefined) return 0;
+  if (!details.includes(region)) return 2;
+  return details.length === 1 ? 0 : 1;
+}
+
+/** The voice nearest to the language's own tag, and of those the best. */
+export function chooseVoice(
+  voices: readonly Voice[],
+  lang: LangCode,
+): Voice | undefined {
+  const wanted = parseTag(LANGUAGES[lang].voiceTag);
+  return voices
+    .map(voice => ({ voice, ...parseTag(voice.tag) }))
+    .filter(({ language }) => language === wanted.language)
+    .map(({ voice, details }) => ({
+      voice,
+      distance: distance(details, wanted.details[0]),
+      quality: QUALITIES.indexOf(voice.quality),
+    }))
+    .sort((a, b) => a.distance - b.distance || a.quality - b.quality)[0]?.voice;
+}
