@@ -1,4 +1,5 @@
 import { isChinese, type LangCode } from '@/phrasebook/languages';
+import { MAX_CHARACTERS } from '@/phrasebook/phraseText';
 
 import { foldText } from './foldText';
 import { joinSyllables } from './joinSyllables';
@@ -8,11 +9,8 @@ import { romajiSpellings } from './romajiSpelling';
 import type { KeyTest } from './searchKey';
 import { unfinishedInputTests } from './unfinishedInput';
 
-/** In UTF-16 units: four times the longest field, for decomposed text. */
-const LONGEST_QUERY = 2000;
-
-/** `\s` also holds U+FEFF, which is invisible and not a space. */
-const SPACES = /[^\S\ufeff]+/;
+/** In UTF-16 units, of which a decomposed character takes up to four. */
+const LONGEST_QUERY = 4 * MAX_CHARACTERS;
 
 const NO_MATCH: KeyTest = () => false;
 
@@ -60,7 +58,8 @@ function otherSpellingTests(
 
 /** Null for a paste that no phrase can hold. Reads no more than it must. */
 function withinLimit(query: string): string | null {
-  const spaced = query.trim().split(SPACES, LONGEST_QUERY).join(' ');
+  if (query.length <= LONGEST_QUERY) return query;
+  const spaced = query.split(/\s+/, LONGEST_QUERY).join(' ');
   return spaced.length > LONGEST_QUERY ? null : spaced;
 }
 

@@ -33,15 +33,17 @@ const KANA_BY_LETTER: Record<string, string> = {
 const PENDING_ROMAJI = /^(.*[ぁ-ゖー一-鿿])([a-z])[hsy]?$/;
 const PENDING_PINYIN = /^(.*[一-鿿])([a-z][a-z' ]*)$/;
 
-function textContinues(stem: string, isNext: (next: string) => boolean) {
-  const test: KeyTest = ({ text }) => {
+function textContinues(
+  stem: string,
+  isNext: (next: string) => boolean,
+): KeyTest {
+  return ({ text }) => {
     let at = text.indexOf(stem);
     while (at !== -1 && !isNext(text.charAt(at + stem.length))) {
       at = text.indexOf(stem, at + 1);
     }
     return at !== -1;
   };
-  return test;
 }
 
 /** A flick keyboard types つ first and shrinks it to っ with the next tap. */
