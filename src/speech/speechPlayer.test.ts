@@ -1,0 +1,203 @@
+import * as fc from 'fast-check';
+
+import { createNarratorStandIn } from '@/test/standIns/narrator';
+
+import { createSpeechPlayer } from './speechPlayer';
+
+const phrase = (id, lang = 'ja') => ({
+  id,
+  text: `text ${id}`,
+  lang,
+  rate: 0.5,
+});
+const never = () => new Promise(() => {});
+const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+const JAPANESE = [{ id: 'kyoko', tag: 'ja-JP', quality: 'standard' }];
+
+function setUp(tags = ['ja-JP']) {
+  const narrator = createNarratorStandIn(tags);
+  return { narrator, player: createSpeechPlayer(narrator) };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('playing', () => {
+  test('speaks with the voice and rate, and shows it until the end', async () => {
+    const { narrator, player } = setUp(['en-US', 'ja-JP']);
+    const shown = [];
+    player.subscribe(() => shown.push(player.playingId()));
+    const outcome = player.toggle(phrase('a'));
+    await pass(60_000);
+    expect(narrator.spoken).toEqual([
+      { text: 'text a', rate: 0.5, language: 'ja-JP' },
+    ]);
+    expect(shown).toEqual(['a']);
+    narrator.finish();
+    expect(await outcome).toBe('finished');
+    expect(shown).toEqual(['a', null]);
+  });
+
+  test('waits for the device to stop before speaking', async () => {
+    const { narrator, player } = setUp();
+    const stopped = Promise.withResolvers();
+    narrator.stop = () => stopped.promise;
+    player.toggle(phrase('a'));
+    await pass();
+    expect(narrator.spoken).toHaveLength(0);
+    stopped.resolve();
+    await pass();
+    expect(narrator.spoken).toHaveLength(1);
+  });
+
+  test('a second tap stops', async () => {
+    const { narrator, player } = setUp();
+    const first = player.toggle(phrase('a'));
+    await pass();
+    expect(await player.toggle(phrase('a'))).toBe('stopped');
+    expect(await first).toBe('stopped');
+    expect(narrator.stops).toBe(2);
+    expect(narrator.spoken).toHaveLength(1);
+    expect(player.playingId()).toBeNull();
+  });
+
+  test('another row takes over, though a browser calls that an error', async () => {
+    const { narrator, player } = setUp();
+    const interrupted = Promise.withResolvers();
+    jest.spyOn(narrator, 'speak').mockReturnValueOnce(interrupted.promise);
+    const first = player.toggle(phrase('a'));
+    await pass();
+    player.toggle(phrase('b'));
+    await pass();
+    interrupted.reject(new Error('interrupted'));
+    await pass();
+    expect(await first).toBe('stopped');
+    expect(player.playingId()).toBe('b');
+    expect(narrator.stops).toBe(2);
+  });
+
+  test('a play stopped while the voices load stays silent', async () => {
+    const { narrator, player } = setUp();
+    const outcome = player.toggle(phrase('a'));
+    player.stop();
+    await pass();
+    expect(await outcome).toBe('stopped');
+    expect(narrator.spoken).toEqual([]);
+  });
+
+  test.each([
+    ['rejects', () => Promise.reject(new Error('No audio'))],
+    ['never starts', never],
+  ])('speech that %s fails, and the next tap plays', async (_, speak) => {
+    const { narrator, player } = setUp();
+    jest.spyOn(narrator, 'speak').mockImplementationOnce(speak);
+    const outcome = player.toggle(phrase('a'));
+    await pass(5000);
+    expect(await outcome).toBe('failed');
+    expect(player.playingId()).toBeNull();
+    player.toggle(phrase('a'));
+    await pass();
+    expect(narrator.spoken).toHaveLength(1);
+  });
+
+  test('a listener that left hears nothing', () => {
+    const { player } = setUp();
+    const listener = jest.fn();
+    player.subscribe(listener)();
+    player.toggle(phrase('a'));
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('in any run of taps, only the last is heard and every play ends', async () => {
+    const step = fc.constantFrom('a', 'b', 'noVoice', 'stop', 'finish', 'wait');
+    await fc.assert(
+      fc.asyncProperty(fc.array(step, { maxLength: 20 }), async steps => {
+        const { narrator, player } = setUp();
+        const { speak } = narrator;
+        const heard = [];
+        narrator.speak = utterance => {
+          heard.push([utterance.text, `text ${player.playingId()}`]);
+          return speak(utterance);
+        };
+        const outcomes = [];
+        for (const action of steps) {
+          if (action === 'stop') player.stop();
+          else if (action === 'finish') narrator.finish();
+          else if (action === 'wait') await pass();
+          else
+            outcomes.push(
+              player.toggle(phrase(action, action === 'noVoice' ? 'th' : 'ja')),
+            );
+        }
+        await pass();
+        narrator.finish();
+        expect(await Promise.all(outcomes)).not.toContain('failed');
+        expect(heard.filter(([text, shown]) => text !== shown)).toEqual([]);
+        expect(player.playingId()).toBeNull();
+      }),
+      { seed: 7 },
+    );
+  });
+});
+
+describe('the voice list', () => {
+  test.each([
+    ['is empty', async () => []],
+    ['has only Cantonese', async () => [{ id: 'sinji', tag: 'zh-HK' }]],
+    ['fails', () => Promise.reject(new Error('No engine'))],
+    ['never comes', never],
+  ])('there is no voice when it %s', async (_, voices) => {
+    const { narrator, player } = setUp();
+    narrator.voices = voices;
+    const outcome = player.toggle(phrase('a', 'zh-Hant'));
+    const voiced = player.voicedLanguages();
+    await pass(3000);
+    expect(await outcome).toBe('noVoice');
+    expect(await voiced).toEqual(new Set());
+    expect(player.playingId()).toBeNull();
+  });
+
+  test('an empty first answer is not final', async () => {
+    const { narrator, player } = setUp();
+    jest.spyOn(narrator, 'voices').mockResolvedValueOnce([]);
+    player.toggle(phrase('a'));
+    await pass(1000);
+    expect(narrator.spoken).toHaveLength(1);
+  });
+
+  test('an answer after the time-out serves the next tap', async () => {
+    const { narrator, player } = setUp();
+    narrator.voices = () =>
+      new Promise(resolve => setTimeout(resolve, 4000, JAPANESE));
+    player.refreshVoices();
+    await pass(4000);
+    player.toggle(phrase('a'));
+    await pass();
+    expect(narrator.spoken).toHaveLength(1);
+  });
+
+  test('is asked for once by callers that overlap, and not again by a tap', async () => {
+    const { narrator, player } = setUp();
+    jest.spyOn(narrator, 'voices');
+    player.refreshVoices();
+    await player.voicedLanguages();
+    player.toggle(phrase('a'));
+    await pass();
+    expect(narrator.spoken).toHaveLength(1);
+    expect(narrator.voices).toHaveBeenCalledTimes(1);
+  });
+
+  test('follows voices being installed and removed', async () => {
+    const tags = ['ja-JP'];
+    const { narrator, player } = setUp(tags);
+    expect(await player.voicedLanguages()).toEqual(new Set(['ja']));
+    tags[0] = 'zh-CN';
+    expect(await player.voicedLanguages()).toEqual(
+      new Set(['zh-Hans', 'zh-Hant']),
+    );
+    tags.push('th-TH');
+    player.toggle(phrase('a', 'th'));
+    await pass();
+    expect(narrator.spoken).toMatchObject([{ language: 'th-TH' }]);
+  });
+});
