@@ -1,0 +1,51 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+
+import { differences } from './differences';
+import { KOTLIN, MODULE_FOLDER, SWIFT, type Source } from './sources';
+
+interface LinkedModule {
+  packageName: string;
+  modules?: { class: string }[];
+  projects?: { modules: { classifier: string }[] }[];
+}
+
+function linkedClasses(platform: 'apple' | 'android') {
+  const output = execFileSync(
+    'expo-modules-autolinking',
+    ['resolve', '--platform', platform, '--json'],
+    { encoding: 'utf8' },
+  );
+  const linked = (
+    JSON.parse(output) as { modules: LinkedModule[] }
+  ).modules.find(
+    ({ packageName }) => packageName === path.basename(MODULE_FOLDER),
+  );
+  return platform === 'apple'
+    ? linked?.modules?.map(module => module.class)
+    : linked?.projects?.flatMap(({ modules }) =>
+        modules.map(module => module.classifier),
+      );
+}
+
+/** The classes that extend `Module`, after their package where they have one. */
+function moduleClasses(sources: Source[]) {
+  return sources.flatMap(({ root }) => {
+    const inPackage = /^package (\S+)/m.exec(root.text())?.[1];
+    return [...root.text().matchAll(/\bclass (\w+) ?: Module\b/g)].map(
+      ([, name]) => [inPackage, name].filter(Boolean).join('.'),
+    );
+  });
+}
+
+// Autolinking itself never looks at whether the classes it names exist.
+function compare(platform: 'apple' | 'android', sources: Source[]) {
+  const linked = linkedClasses(platform);
+  return linked?.length
+    ? differences(`Linking for ${platform}`, linked, moduleClasses(sources))
+    : [`Nothing is linked for ${platform}`];
+}
+
+export function checkAutolinking(): string[] {
+  return [...compare('apple', SWIFT), ...compare('android', KOTLIN)];
+}
