@@ -18,3 +18,8 @@ export function readingSideOf({
   }
   return null;
 }
+
+/** The language tag of a reading: Japanese in Latin letters is `ja-Latn`. */
+export function readingTagOf({ lang }: ReadingSide): string {
+  return `${lang.split('-')[0]}-Latn`;
+}

@@ -1,0 +1,79 @@
+import type { LanguagePair } from '@/phrasebook/languages';
+import { ANSWER_TIME_LIMIT_MS } from '@/phrasebook/latestRequest';
+import { withinTime } from '@/phrasebook/withinTime';
+
+import type { Availability, Translator } from './Translator';
+
+// Systems report no progress, and a download may outlive its sheet.
+const POLL_MS = 3000;
+
+/** How a missing pack stands: not asked for, or how its download went. */
+type Missing = 'needsPack' | 'downloading' | 'downloadFailed' | 'noScreen';
+
+export type PackStatus = Availability | Missing | 'unavailable';
+
+/** Knows whether a pair can be translated, and watches for a missing pack. */
+export function createPackWatcher(
+  translator: Translator,
+  { firstLang, secondLang }: LanguagePair,
+  onStatus: (status: PackStatus) => void,
+) {
+  let known: Availability | null = null;
+  let missing: Missing = 'needsPack';
+  let checking: Promise<void> | null = null;
+  let pollTimer: ReturnType<typeof setTimeout> | undefined;
+  let isStopped = false;
+
+  function report() {
+    onStatus(known === 'needsPack' ? missing : (known ?? 'unavailable'));
+  }
+
+  async function askDevice() {
+    const answer = await withinTime(ANSWER_TIME_LIMIT_MS, () =>
+      translator.availability(firstLang, secondLang),
+    ).catch(() => known);
+    checking = null;
+    if (isStopped) return;
+    known = answer;
+    clearTimeout(pollTimer);
+    if (known === 'needsPack') pollTimer = setTimeout(check, POLL_MS);
+    report();
+  }
+
+  function check(): Promise<void> {
+    isStopped = false;
+    return (checking ??= askDevice());
+  }
+
+  return {
+    check,
+
+    async isInstalled(): Promise<boolean> {
+      if (known === null) await check();
+      return known === 'installed';
+    },
+
+    async download() {
+      if (missing === 'downloading') return;
+      missing = 'downloading';
+      report();
+      try {
+        // No wait comes before this call: browsers require the user's gesture.
+        const outcome = await translator.downloadPack(firstLang, secondLang);
+        missing = outcome === 'opened' ? 'needsPack' : 'noScreen';
+      } catch {
+        missing = 'downloadFailed';
+      }
+      if (!isStopped) await check();
+    },
+
+    forget() {
+      known = null;
+    },
+
+    stop() {
+      isStopped = true;
+      clearTimeout(pollTimer);
+    },
+  };
+}
