@@ -1,0 +1,19 @@
+import { createStore } from 'zustand';
+
+export interface ToastContent {
+  text: string;
+  link?: { label: string; onPress(): void };
+}
+
+export type ToastStore = ReturnType<typeof createToastStore>;
+
+export function createToastStore() {
+  const store = createStore<{ toast: ToastContent | null }>(() => ({
+    toast: null,
+  }));
+  return {
+    ...store,
+    show: (toast: ToastContent) => store.setState({ toast }),
+    hide: () => store.setState({ toast: null }),
+  };
+}
