@@ -35,7 +35,6 @@ export const en = {
 
   text: {
     // Everywhere
-    appName: 'Phrasebook',
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
@@ -120,6 +119,7 @@ export const en = {
       "Automatic translation isn't available for this pair on this device",
     packNeeded: 'Language pack needed',
     download: 'Download',
+    downloading: 'Downloading…',
     downloadFailed: "Couldn't download the pack. A connection is needed.",
     downloadInSettings:
       "Open your phone's settings, search for “translation” and download both languages there.",
@@ -142,7 +142,8 @@ export const en = {
     speechRate: 'Speech rate',
     slower: 'Slower',
     faster: 'Faster',
-    normalRate: 'Normal',
+    normalRate: '{rate} (normal)',
+    otherRate: '{rate}',
     checkVoices: 'Check voices',
     voiceInstalled: 'Installed',
     voiceMissing: 'Not installed',

@@ -1,0 +1,88 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useMessages } from '@/i18n/useMessages';
+import { size, space } from '@/theme/metrics';
+import { palette } from '@/theme/palette';
+
+import { GlyphButton } from '../ui/GlyphButton';
+import { useChevrons } from '../ui/useChevrons';
+import { Wording } from '../ui/Wording';
+
+const TONES = {
+  home: { fill: palette.blue, rule: palette.blue, ink: palette.onBlue },
+  inner: { fill: palette.card, rule: palette.outline, ink: palette.ink },
+  work: { fill: palette.page, rule: palette.outline, ink: palette.ink },
+};
+
+export interface TitleBarProps {
+  tone: keyof typeof TONES;
+  title: string;
+  /** For a title with a symbol in it. */
+  spokenTitle?: string;
+  onBack?(): void;
+  /** Stands where the back button would. */
+  atStart?: ReactNode;
+  atEnd?: ReactNode;
+}
+
+export function TitleBar(props: TitleBarProps) {
+  const { tone, title, spokenTitle, onBack, atStart, atEnd } = props;
+  const { t } = useMessages();
+  const { Back } = useChevrons();
+  const { top } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const { fill, rule, ink } = TONES[tone];
+
+  return (
+    <View
+      style={[
+        styles.bar,
+        { paddingTop: top + space.m, backgroundColor: fill, borderColor: rule },
+      ]}
+    >
+      {isFocused && <StatusBar style={tone === 'home' ? 'light' : 'dark'} />}
+      <View style={styles.slot}>
+        {onBack ? (
+          <GlyphButton
+            icon={Back}
+            label={t('back')}
+            color={ink}
+            onPress={onBack}
+          />
+        ) : (
+          atStart
+        )}
+      </View>
+      <Wording
+        role="heading"
+        aria-label={spokenTitle}
+        variant="title"
+        color={ink}
+        // The bar doesn't scroll, so it must leave room for the page.
+        maxFontSizeMultiplier={1.4}
+        style={[styles.title, tone === 'home' && styles.centred]}
+      >
+        {title}
+      </Wording>
+      {atEnd}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.s,
+    paddingBottom: space.m,
+    borderBottomWidth: 1,
+  },
+  slot: { width: size.touch, height: size.control, justifyContent: 'center' },
+  title: { flex: 1 },
+  centred: { textAlign: 'center' },
+});

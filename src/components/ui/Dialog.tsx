@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useMessages } from '@/i18n/useMessages';
+import { corner, size, space } from '@/theme/metrics';
+import { palette } from '@/theme/palette';
+
+import { Directed } from '../layout/Directed';
+
+interface DialogProps {
+  label: string;
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+/** Holds focus until it is dismissed: by back, Escape or a tap outside. */
+export function Dialog({ label, onDismiss, children }: DialogProps) {
+  const { direction } = useMessages();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onDismiss}
+    >
+      <Directed
+        direction={direction}
+        style={[
+          styles.centre,
+          { paddingTop: top + space.xl, paddingBottom: bottom + space.xl },
+        ]}
+      >
+        {/* Not a button, which would take the dialog's first focus. */}
+        <View
+          style={styles.scrim}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onDismiss}
+        />
+        <View style={styles.sheet} onAccessibilityEscape={onDismiss}>
+          {children}
+        </View>
+      </Directed>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.l,
+  },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.dialogWidth,
+    overflow: 'hidden',
+    borderRadius: corner.group,
+    backgroundColor: palette.page,
+  },
+});

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/theme/metrics';
+import { palette } from '@/theme/palette';
+
+import { Wording } from './Wording';
+
+/** Set into the top edge of the box after it, which repeats it for screen readers. */
+export function EdgeLabel({ text }: { text: string }) {
+  return (
+    <View aria-hidden style={styles.notch}>
+      <Wording variant="caption" color={palette.blue}>
+        {text}
+      </Wording>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // In the flow, so that a label that wraps pushes the box down.
+  notch: {
+    zIndex: 1,
+    alignSelf: 'flex-start',
+    marginHorizontal: space.s,
+    marginBottom: -space.s,
+    paddingHorizontal: space.xs,
+    backgroundColor: palette.page,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,91 @@
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useMessages } from '@/i18n/useMessages';
+import { corner, glyph, RAISED_SHADOW, size, space } from '@/theme/metrics';
+import { palette } from '@/theme/palette';
+
+import { GlyphButton } from './GlyphButton';
+import { Tappable } from './Tappable';
+import { useAnnouncement } from './useAnnouncement';
+import { Wording } from './Wording';
+
+interface ToastProps {
+  text: string;
+  link?: { label: string; onPress(): void };
+  onClose(): void;
+}
+
+export function Toast({ text, link, onClose }: ToastProps) {
+  const { t } = useMessages();
+  const announced = useAnnouncement(text);
+  // Above the floating + button.
+  const bottom = useSafeAreaInsets().bottom + size.floatingButton + 2 * space.l;
+  return (
+    <View style={[styles.anchor, { bottom }]}>
+      <View style={styles.toast}>
+        <View style={styles.message}>
+          <Wording
+            {...announced}
+            color={palette.onBlue}
+            style={link ? styles.textOverLink : styles.textAlone}
+          >
+            {text}
+          </Wording>
+          {link && (
+            <Tappable
+              role="link"
+              style={styles.link}
+              onPress={() => {
+                onClose();
+                link.onPress();
+              }}
+            >
+              <Wording
+                variant="link"
+                color={palette.onBlue}
+                style={styles.linkText}
+              >
+                {link.label}
+              </Wording>
+            </Tappable>
+          )}
+        </View>
+        <GlyphButton
+          icon={X}
+          iconSize={glyph.card}
+          label={t('close')}
+          color={palette.onBlue}
+          onPress={onClose}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: {
+    position: 'absolute',
+    start: space.l,
+    end: space.l,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: size.dialogWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: space.l,
+    paddingEnd: space.xs,
+    borderRadius: corner.card,
+    backgroundColor: palette.ink,
+    boxShadow: RAISED_SHADOW,
+  },
+  message: { flex: 1 },
+  textAlone: { paddingVertical: space.m },
+  textOverLink: { paddingTop: space.m },
+  link: { alignSelf: 'flex-start', justifyContent: 'center' },
+  linkText: { textDecorationLine: 'underline' },
+});

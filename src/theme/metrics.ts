@@ -1,0 +1,24 @@
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
+
+export const corner = { card: 8, group: 16, round: 999 } as const;
+
+export const size = {
+  touch: 44,
+  control: 48,
+  floatingButton: 56,
+  pageWidth: 600,
+  dialogWidth: 400,
+} as const;
+
+export const glyph = { status: 16, row: 18, card: 20, bar: 24 } as const;
+
+export const opacity = { pressed: 0.7, disabled: 0.6 } as const;
+
+export const RAISED_SHADOW = '0 4px 8px rgba(0, 0, 0, 0.12)';
+
+/** Keeps a page's content to a readable column on wide screens. */
+export const PAGE_COLUMN = {
+  width: '100%',
+  maxWidth: size.pageWidth,
+  alignSelf: 'center',
+} as const;

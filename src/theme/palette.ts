@@ -1,0 +1,13 @@
+export const palette = {
+  blue: '#0B50D0',
+  onBlue: '#FFFFFF',
+  page: '#FFFFFF',
+  card: '#EAEEF5',
+  ink: '#1A1A1A',
+  quietInk: '#545454',
+  outline: '#C3C9D5',
+  // Dark enough for text on a card, which the usual #DC2626 is not.
+  danger: '#B91C1C',
+  success: '#166534',
+  scrim: 'rgba(10, 18, 40, 0.44)',
+} as const;

@@ -1,0 +1,26 @@
+import type { TextStyle } from 'react-native';
+
+export const READING_FONT = 'NotoSans-Readings';
+
+const VARIANTS = {
+  translation: { fontSize: 20, fontWeight: '600' },
+  title: { fontSize: 18, fontWeight: '700' },
+  strong: { fontSize: 16, fontWeight: '600' },
+  body: { fontSize: 16 },
+  reading: { fontSize: 14, fontFamily: READING_FONT },
+  typedReading: { fontSize: 16, fontFamily: READING_FONT },
+  link: { fontSize: 14, fontWeight: '600' },
+  detail: { fontSize: 14 },
+  caption: { fontSize: 12, fontWeight: '600' },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof VARIANTS;
+
+// These stack marks above and below the line, which a tight line would clip.
+const TALL_SCRIPT_LANGUAGES = ['ar', 'bn', 'hi', 'th', 'vi'];
+
+export function textStyle(variant: TextVariant, language: string) {
+  const style = VARIANTS[variant];
+  const leading = TALL_SCRIPT_LANGUAGES.includes(language) ? 1.7 : 1.4;
+  return { ...style, lineHeight: Math.round(style.fontSize * leading) };
+}
