@@ -1,0 +1,28 @@
+import type { Href } from 'expo-router';
+import { createContext, use } from 'react';
+
+import type { Transliterator } from '@/romanization/Transliterator';
+import type { SpeechPlayer } from '@/speech/speechPlayer';
+import type { Library } from '@/stores/library';
+import type { SpeechRateStore } from '@/stores/speechRateStore';
+import type { ToastStore } from '@/stores/toastStore';
+import type { Translator } from '@/translation/Translator';
+
+/** What lives as long as the app does. `startup/` builds it. */
+export interface RunningApp {
+  launchTarget: Href;
+  library: Library;
+  speechRate: SpeechRateStore;
+  toasts: ToastStore;
+  speech: SpeechPlayer;
+  translator: Translator;
+  transliterator: Transliterator;
+}
+
+export const RunningAppContext = createContext<RunningApp | null>(null);
+
+export function useApp(): RunningApp {
+  const app = use(RunningAppContext);
+  if (!app) throw new Error('Screens render only once the app has started');
+  return app;
+}

@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useMemo } from 'react';
+
+import type { CollectionStore } from '@/stores/collectionStore';
+
+import { useApp } from './useApp';
+
+/** The store of the collection that the route names, which starts loading. */
+export function useRouteCollection(): CollectionStore {
+  const { library } = useApp();
+  const { collectionId } = useLocalSearchParams<{ collectionId: string }>();
+  const store = useMemo(
+    () => library.storeOf(collectionId),
+    [library, collectionId],
+  );
+  useEffect(() => void store.load(), [store]);
+  return store;
+}

@@ -1,0 +1,11 @@
+import { paths } from './paths';
+
+export function launchTarget(
+  hasCollections: boolean,
+  lastCollectionId: string | null,
+) {
+  if (!hasCollections) return paths.choosePair;
+  return lastCollectionId === null
+    ? paths.collections
+    : paths.phraseList(lastCollectionId);
+}

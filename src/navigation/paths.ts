@@ -1,0 +1,13 @@
+/** Destinations carry ids only; each screen reads what it shows. */
+export const paths = {
+  choosePair: '/choose-pair',
+  collections: '/collections',
+  settings: '/settings',
+  voices: '/settings/voices',
+  about: '/settings/about',
+  phraseList: (collectionId: string) => `/collections/${collectionId}` as const,
+  newPhrase: (collectionId: string) =>
+    `/collections/${collectionId}/new` as const,
+  editPhrase: (collectionId: string, phraseId: string) =>
+    `/collections/${collectionId}/${phraseId}` as const,
+} as const;

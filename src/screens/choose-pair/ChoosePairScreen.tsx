@@ -1,0 +1,45 @@
+import { useRouter } from 'expo-router';
+
+import { Page } from '@/components/layout/Page';
+import { ScrollingBody } from '@/components/layout/ScrollingBody';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Notice } from '@/components/ui/Notice';
+import { Wording } from '@/components/ui/Wording';
+import { useMessages } from '@/i18n/useMessages';
+import { palette } from '@/theme/palette';
+
+import { LanguageSelect } from './LanguageSelect';
+import { useChoosePair } from './useChoosePair';
+
+export default function ChoosePairScreen() {
+  const { t } = useMessages();
+  const router = useRouter();
+  const form = useChoosePair();
+  return (
+    <Page tone="inner" title={t('choosePair')} onBack={() => router.back()}>
+      <ScrollingBody>
+        <Wording color={palette.quietInk}>{t('choosePairIntro')}</Wording>
+        <LanguageSelect
+          testID="first-language"
+          label={t('firstLanguage')}
+          value={form.firstLang}
+          onChange={form.setFirstLang}
+        />
+        <LanguageSelect
+          testID="second-language"
+          label={t('secondLanguage')}
+          value={form.secondLang}
+          isInvalid={form.isSameLanguage}
+          onChange={form.setSecondLang}
+        />
+        {form.isSameLanguage && <Notice isError text={t('sameLanguage')} />}
+        <ActionButton
+          testID="continue"
+          label={t('continue')}
+          disabled={!form.canContinue}
+          onPress={form.openPair}
+        />
+      </ScrollingBody>
+    </Page>
+  );
+}

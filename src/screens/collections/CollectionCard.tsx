@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+// React Native's own would also count a swipe as a tap.
+import { Pressable } from 'react-native-gesture-handler';
+
+import { browserKeys } from '@/components/ui/browserKeys';
+import { surfaces } from '@/components/ui/surfaces';
+import { useChevrons } from '@/components/ui/useChevrons';
+import { Wording } from '@/components/ui/Wording';
+import { useMessages } from '@/i18n/useMessages';
+import type { CountedCollection } from '@/phrasebook/model';
+import { glyph, space } from '@/theme/metrics';
+import { palette } from '@/theme/palette';
+
+import { SwipeToDelete } from './SwipeToDelete';
+
+interface CollectionCardProps {
+  collection: CountedCollection;
+  onOpen(): void;
+  onAskToDelete(): void;
+}
+
+export function CollectionCard(props: CollectionCardProps) {
+  const { collection, onOpen, onAskToDelete } = props;
+  const { t, counted, pairName } = useMessages();
+  const { Onward } = useChevrons();
+  const count = counted('phraseCount', collection.phraseCount);
+
+  return (
+    <SwipeToDelete onSwipe={onAskToDelete}>
+      <Pressable
+        testID="collection-row"
+        accessibilityRole="button"
+        accessibilityLabel={`${pairName(collection, 'pairNameSpoken')}, ${count}`}
+        accessibilityActions={[{ name: 'delete', label: t('delete') }]}
+        onAccessibilityAction={onAskToDelete}
+        {...browserKeys({ Delete: onAskToDelete })}
+        onPress={onOpen}
+        onLongPress={onAskToDelete}
+        style={({ pressed }) => [
+          surfaces.card,
+          styles.card,
+          pressed && surfaces.focused,
+        ]}
+      >
+        <View style={styles.text}>
+          <Wording variant="strong">{pairName(collection)}</Wording>
+          <Wording variant="detail" color={palette.quietInk}>
+            {count}
+          </Wording>
+        </View>
+        <Onward size={glyph.card} color={palette.quietInk} />
+      </Pressable>
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.m, paddingHorizontal: space.l, paddingVertical: space.m },
+  text: { flex: 1, gap: space.xs },
+});

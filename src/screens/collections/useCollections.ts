@@ -1,0 +1,26 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+
+import { useApp } from '@/hooks/useApp';
+import { useSaveFailureToast } from '@/hooks/useSaveFailureToast';
+import type { CountedCollection } from '@/phrasebook/model';
+
+export function useCollections() {
+  const { library } = useApp();
+  const showSaveFailure = useSaveFailureToast();
+  const [collections, setCollections] = useState<
+    CountedCollection[] | 'loading' | 'failed'
+  >('loading');
+
+  const reload = useCallback(() => {
+    library.list().then(setCollections, () => setCollections('failed'));
+  }, [library]);
+  // On focus, not on mount: at launch this screen lies unseen behind a list.
+  useFocusEffect(reload);
+
+  return {
+    collections,
+    reload,
+    remove: (id: string) => library.remove(id).then(reload, showSaveFailure),
+  };
+}

@@ -1,0 +1,6 @@
+import { useApp } from '@/hooks/useApp';
+import { LeaveFor } from '@/navigation/LeaveFor';
+
+export default function LaunchScreen() {
+  return <LeaveFor href={useApp().launchTarget} />;
+}

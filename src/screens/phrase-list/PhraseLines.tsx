@@ -1,0 +1,79 @@
+import { Platform, StyleSheet } from 'react-native';
+
+import { Tappable } from '@/components/ui/Tappable';
+import { Wording } from '@/components/ui/Wording';
+import { useMessages } from '@/i18n/useMessages';
+import type { LanguagePair } from '@/phrasebook/languages';
+import { readingSideOf, readingTagOf } from '@/phrasebook/readingSide';
+import type { ListedPhrase } from '@/stores/listedPhrase';
+import { space } from '@/theme/metrics';
+import { palette } from '@/theme/palette';
+
+// VoiceOver gives an element one voice, so there each language is its own.
+const READS_LINES_APART = Platform.OS === 'ios';
+
+interface PhraseLinesProps {
+  phrase: ListedPhrase;
+  pair: LanguagePair;
+  onPress(): void;
+}
+
+export function PhraseLines({ phrase, pair, onPress }: PhraseLinesProps) {
+  const { t } = useMessages();
+  const editHint = t('editPhraseHint');
+  const side = readingSideOf(pair);
+  const reading = side && phrase.romanization !== null && (
+    <Wording
+      variant="reading"
+      color={palette.blue}
+      language={readingTagOf(side)}
+      style={styles.line}
+    >
+      {phrase.romanization}
+    </Wording>
+  );
+
+  return (
+    <Tappable
+      testID="phrase-text"
+      accessible={!READS_LINES_APART}
+      accessibilityHint={editHint}
+      style={styles.lines}
+      onPress={onPress}
+    >
+      <Wording
+        {...(READS_LINES_APART && {
+          role: 'button',
+          accessibilityHint: editHint,
+        })}
+        variant="detail"
+        color={palette.quietInk}
+        language={pair.firstLang}
+        style={styles.line}
+      >
+        {phrase.sourceText}
+      </Wording>
+      {side?.field === 'sourceText' && reading}
+      <Wording
+        variant="translation"
+        language={pair.secondLang}
+        style={styles.line}
+      >
+        {phrase.translation}
+      </Wording>
+      {side?.field === 'translation' && reading}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Short lines share one edge, whichever way each of them runs.
+  lines: {
+    flex: 1,
+    alignItems: 'flex-start',
+    gap: 2,
+    paddingVertical: space.m,
+    paddingEnd: space.s,
+  },
+  line: { maxWidth: '100%' },
+});

@@ -1,0 +1,76 @@
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import {
+  FlatList,
+  type ListRenderItemInfo,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { useStore } from 'zustand';
+
+import { BlankSlate } from '@/components/ui/BlankSlate';
+import { Notice } from '@/components/ui/Notice';
+import { Waiting } from '@/components/ui/Waiting';
+import { useMessages } from '@/i18n/useMessages';
+import { filterByQuery } from '@/search/phraseSearch';
+import type { CollectionStore } from '@/stores/collectionStore';
+import { type ListedPhrase, readingLangOf } from '@/stores/listedPhrase';
+import { space } from '@/theme/metrics';
+
+import { PhraseRow, type RowContext } from './PhraseRow';
+
+interface SearchResultsProps {
+  store: CollectionStore;
+  rows: RowContext;
+  padding: ViewStyle;
+}
+
+// Keyed by position, a keystroke refills the rows on screen and mounts none.
+const positionKey = (_: ListedPhrase, index: number) => String(index);
+
+/** A plain list: rows that can't be dragged are much cheaper to draw. */
+export function SearchResults({ store, rows, padding }: SearchResultsProps) {
+  const { t } = useMessages();
+  const { phrases, query, status } = useStore(store);
+  const list = useRef<FlatList<ListedPhrase>>(null);
+  const matches = useMemo(
+    () => filterByQuery(phrases, query, readingLangOf(rows.pair)),
+    [phrases, query, rows.pair],
+  );
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  const renderRow = useCallback(
+    ({ item }: ListRenderItemInfo<ListedPhrase>) => (
+      <PhraseRow phrase={item} context={rows} />
+    ),
+    [rows],
+  );
+
+  return (
+    <>
+      <Notice text={t('reorderOffInSearch')} style={styles.hint} />
+      {matches.length > 0 ? (
+        <FlatList
+          ref={list}
+          data={matches}
+          keyExtractor={positionKey}
+          renderItem={renderRow}
+          initialNumToRender={7}
+          windowSize={3}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={padding}
+        />
+      ) : status === 'complete' ? (
+        <BlankSlate text={t('noMatches')} />
+      ) : (
+        <Waiting />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { marginHorizontal: space.l, marginVertical: space.xs },
+});

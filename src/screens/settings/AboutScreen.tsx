@@ -1,0 +1,43 @@
+import Constants from 'expo-constants';
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Page } from '@/components/layout/Page';
+import { ScrollingBody } from '@/components/layout/ScrollingBody';
+import { Wording } from '@/components/ui/Wording';
+import { useMessages } from '@/i18n/useMessages';
+import { space } from '@/theme/metrics';
+import { palette } from '@/theme/palette';
+
+const TOPICS = [
+  ['aboutOfflineTitle', 'aboutOffline'],
+  ['aboutPrivacyTitle', 'aboutPrivacy'],
+  ['aboutTranslationTitle', 'aboutTranslation'],
+  ['aboutVoicesTitle', 'aboutVoices'],
+  ['aboutReadingsTitle', 'aboutReadings'],
+  ['aboutCreditsTitle', 'aboutCredits'],
+] as const;
+
+export default function AboutScreen() {
+  const { t } = useMessages();
+  const router = useRouter();
+  return (
+    <Page tone="inner" title={t('about')} onBack={() => router.back()}>
+      <ScrollingBody focusable>
+        {TOPICS.map(([title, body]) => (
+          <View key={title} style={styles.topic}>
+            <Wording role="heading" aria-level={2} variant="strong">
+              {t(title)}
+            </Wording>
+            <Wording color={palette.quietInk}>{t(body)}</Wording>
+          </View>
+        ))}
+        <Wording variant="detail" color={palette.quietInk}>
+          {t('version', { version: Constants.expoConfig?.version ?? '' })}
+        </Wording>
+      </ScrollingBody>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ topic: { gap: space.xs } });

@@ -1,0 +1,62 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Slider } from '@/components/ui/Slider';
+import { Wording } from '@/components/ui/Wording';
+import { useApp } from '@/hooks/useApp';
+import { useSaveFailureToast } from '@/hooks/useSaveFailureToast';
+import { useMessages } from '@/i18n/useMessages';
+import { SPEECH_RATE } from '@/phrasebook/model';
+import { space } from '@/theme/metrics';
+import { palette } from '@/theme/palette';
+
+import { SettingsLine } from './SettingsLine';
+
+export function SpeechRate() {
+  const { t } = useMessages();
+  const { speechRate } = useApp();
+  const showSaveFailure = useSaveFailureToast();
+  const rate = useStore(speechRate, state => state.rate);
+  const { min, max, step, normal } = SPEECH_RATE;
+  const rateText = t(rate === normal ? 'normalRate' : 'otherRate', { rate });
+
+  return (
+    <>
+      <SettingsLine icon={Gauge} title={t('speechRate')} details={[rateText]} />
+      <View style={styles.control}>
+        <Slider
+          label={t('speechRate')}
+          min={min}
+          max={max}
+          step={step}
+          value={rate}
+          valueText={rateText}
+          onChange={next =>
+            void speechRate.setRate(next).catch(showSaveFailure)
+          }
+        />
+        <View aria-hidden style={styles.ends}>
+          {(['slower', 'faster'] as const).map(end => (
+            <Wording key={end} variant="detail" color={palette.quietInk}>
+              {t(end)}
+            </Wording>
+          ))}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: {
+    marginTop: -space.m,
+    paddingHorizontal: space.l,
+    paddingBottom: space.m,
+  },
+  ends: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,43 @@
+import { Stack } from 'expo-router';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { palette } from '@/theme/palette';
+
+import { InterfaceLanguage } from './InterfaceLanguage';
+import { ScreenFailure } from './ScreenFailure';
+import { StartGate } from './StartGate';
+import { ToastHost } from './ToastHost';
+
+export const unstable_settings = {
+  // Collections lies behind whatever screen a launch or a link opens.
+  anchor: 'collections/index',
+  screenErrorBoundary: ScreenFailure,
+};
+
+export default function AppShell() {
+  return (
+    <GestureHandlerRootView style={styles.page}>
+      <InterfaceLanguage>
+        <StartGate>
+          {/* Android too: drawn edge to edge, its window no longer resizes. */}
+          <KeyboardAvoidingView behavior="padding" style={styles.page}>
+            <View role="main" style={styles.page}>
+              <Stack
+                screenOptions={{
+                  headerShown: false,
+                  contentStyle: styles.page,
+                }}
+              />
+              <ToastHost />
+            </View>
+          </KeyboardAvoidingView>
+        </StartGate>
+      </InterfaceLanguage>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: palette.page },
+});

@@ -1,0 +1,18 @@
+import { getRandomValues } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { systemTransliterator } from '@/romanization/systemTransliterator';
+import { systemNarrator } from '@/speech/systemNarrator';
+import { systemTranslator } from '@/translation/systemTranslator';
+
+import type { Device } from './startApp';
+
+/** The one place where real adapters are chosen, and all that tests replace. */
+export const device: Device = {
+  connect: () => openDatabaseAsync('phrasebook.db'),
+  // Not getRandomBytes, which can fall back to Math.random.
+  randomBytes: count => getRandomValues(new Uint8Array(count)),
+  translator: systemTranslator,
+  transliterator: systemTransliterator,
+  narrator: systemNarrator,
+};
