@@ -1,0 +1,194 @@
+import type { Catalog } from '../Catalog';
+
+export const ar: Catalog<'zero' | 'one' | 'two' | 'few' | 'many'> = {
+  ownName: 'العربية',
+
+  languages: {
+    ar: 'العربية',
+    'zh-Hans': 'الصينية (المبسطة)',
+    'zh-Hant': 'الصينية (التقليدية)',
+    nl: 'الهولندية',
+    en: 'الإنجليزية',
+    fr: 'الفرنسية',
+    de: 'الألمانية',
+    hi: 'الهندية',
+    id: 'الإندونيسية',
+    it: 'الإيطالية',
+    ja: 'اليابانية',
+    ko: 'الكورية',
+    pl: 'البولندية',
+    'pt-BR': 'البرتغالية (البرازيل)',
+    ru: 'الروسية',
+    es: 'الإسبانية',
+    th: 'التايلاندية',
+    tr: 'التركية',
+    uk: 'الأوكرانية',
+    vi: 'الفيتنامية',
+  },
+
+  counted: {
+    phraseCount: {
+      zero: 'لا توجد عبارات',
+      one: 'عبارة واحدة',
+      two: 'عبارتان',
+      few: '{count} عبارات',
+      many: '{count} عبارة',
+      other: '{count} عبارة',
+    },
+    deleteCollectionWarning: {
+      zero: 'لا توجد عبارات في هذه المجموعة. لا يمكن التراجع عن هذا الإجراء.',
+      one: 'سيؤدي هذا أيضًا إلى حذف عبارة واحدة. لا يمكن التراجع عن هذا الإجراء.',
+      two: 'سيؤدي هذا أيضًا إلى حذف عبارتين. لا يمكن التراجع عن هذا الإجراء.',
+      few: 'سيؤدي هذا أيضًا إلى حذف {count} عبارات. لا يمكن التراجع عن هذا الإجراء.',
+      many: 'سيؤدي هذا أيضًا إلى حذف {count} عبارة. لا يمكن التراجع عن هذا الإجراء.',
+      other:
+        'سيؤدي هذا أيضًا إلى حذف {count} عبارة. لا يمكن التراجع عن هذا الإجراء.',
+    },
+  },
+
+  text: {
+    // Everywhere
+    back: 'رجوع',
+    cancel: 'إلغاء',
+    close: 'إغلاق',
+    delete: 'حذف',
+    retry: 'إعادة المحاولة',
+    loading: 'جارٍ التحميل',
+    // Arrows are not mirrored in right-to-left text.
+    pairName: '{first} ← {second}',
+    pairNameSpoken: 'من {first} إلى {second}',
+
+    // Failures
+    saveFailed: 'تعذّر الحفظ. حاول مرة أخرى',
+    openFailed: 'تعذّر فتح دفتر عباراتك',
+    openUnreachable: 'لم تستجب وحدة التخزين في هذا الجهاز. لم يتغيّر شيء.',
+    openInOtherTab:
+      'قد يكون مفتوحًا في علامة تبويب أخرى. أغلقها، ثم أعد المحاولة. لم يتغيّر شيء.',
+    openUnreadable: 'تتعذّر قراءة ملفه، وقد يكون تالفًا. لم يتغيّر شيء.',
+    openNewer:
+      'حُفظ بإصدار أحدث من هذا التطبيق. حدّث التطبيق لفتحه. لم يتغيّر شيء.',
+    openUnwritable:
+      'قد تكون مساحة الجهاز ممتلئة. أخلِ بعض المساحة، ثم أعد المحاولة. لم يُفقد شيء.',
+    readFailed: 'تعذّر تحميل عباراتك',
+    nothingChanged: 'لم يتغيّر شيء.',
+    screenFailed: 'حدث خطأ ما',
+    screenFailedDetail: 'عباراتك المحفوظة في أمان.',
+    backToCollections: 'الرجوع إلى المجموعات',
+
+    // Choose pair
+    choosePair: 'اختيار اللغتين',
+    choosePairIntro:
+      'اكتب العبارات باللغة الأولى واحتفظ بترجماتها باللغة الثانية.',
+    firstLanguage: 'اللغة الأولى',
+    secondLanguage: 'اللغة الثانية',
+    chooseLanguage: 'اختر لغة',
+    sameLanguage: 'اختر لغتين مختلفتين',
+    continue: 'متابعة',
+
+    // Collections
+    collections: 'المجموعات',
+    noCollections: 'لا توجد مجموعات بعد',
+    newPair: 'زوج لغات جديد',
+    deleteCollectionTitle: 'هل تريد حذف «{pair}»؟',
+    deleteCollectionHint: 'لحذف مجموعة، اسحبها جانبًا أو اضغط عليها مطوّلًا.',
+
+    // Phrase list
+    search: 'البحث في العبارات',
+    clearSearch: 'مسح البحث',
+    noMatches: 'لا توجد نتائج',
+    noPhrases: 'لا توجد عبارات بعد. اضغط على + لإضافة عبارة',
+    addPhrase: 'إضافة عبارة',
+    editPhraseHint: 'لتعديل هذه العبارة',
+    play: 'تشغيل: {phrase}',
+    stopPlaying: 'إيقاف التشغيل: {phrase}',
+    reorder: 'إعادة ترتيب: {phrase}',
+    reorderHint: 'اضغط مطوّلًا، ثم اسحب',
+    reorderOffInSearch: 'امسح البحث لإعادة ترتيب العبارات',
+    moveUp: 'نقل لأعلى',
+    moveDown: 'نقل لأسفل',
+    movedTo: 'نُقلت إلى الموضع {position} من {total}',
+    noVoice: 'لا يوجد صوت مثبّت للغة {language}',
+    speechFailed: 'تعذّر تشغيل هذه العبارة',
+
+    // Phrase editor
+    newPhrase: 'عبارة جديدة',
+    editPhrase: 'تعديل العبارة',
+    save: 'حفظ',
+    sourceLabel: 'العبارة باللغة {language}',
+    translationLabel: 'الترجمة إلى {language}',
+    readingLabel: 'النقل الحرفي من {language}',
+    readingPlaceholder: 'اختياري، بأحرف لاتينية',
+    sourceTooLong: 'العبارة طويلة جدًا. الحد الأقصى لعدد الأحرف هو {limit}.',
+    translationTooLong:
+      'الترجمة طويلة جدًا. الحد الأقصى لعدد الأحرف هو {limit}.',
+    readingTooLong:
+      'النقل الحرفي طويل جدًا. الحد الأقصى لعدد الأحرف هو {limit}.',
+    // A slash would join the numbers into one left-to-right run.
+    characterCount: '{count} من {limit}',
+    use: 'استخدام',
+    useTranslation: 'استخدام الترجمة المقترحة',
+    useReading: 'استخدام النقل الحرفي المقترح',
+    readingMayBeOff: 'قد يحتاج إلى تصحيح',
+    translationUnsupported:
+      'الترجمة التلقائية غير متاحة لزوج اللغات هذا على هذا الجهاز',
+    packNeeded: 'يلزم تنزيل حزمة لغة',
+    download: 'تنزيل',
+    downloading: 'جارٍ التنزيل…',
+    downloadFailed: 'تعذّر تنزيل الحزمة. يلزم الاتصال بالإنترنت.',
+    downloadInSettings:
+      'افتح إعدادات هاتفك، وابحث عن «الترجمة»، ثم نزّل اللغتين من هناك.',
+    suggestionUnavailable: 'الاقتراح غير متاح',
+    deletePhrase: 'حذف العبارة',
+    deletePhraseTitle: 'هل تريد حذف هذه العبارة؟',
+    cannotBeUndone: 'لا يمكن التراجع عن هذا الإجراء.',
+    discardTitle: 'هل تريد تجاهل التغييرات؟',
+    discardDetail: 'لم تُحفظ التغييرات التي أجريتها.',
+    discard: 'تجاهل',
+    keepEditing: 'متابعة التعديل',
+
+    // Settings
+    settings: 'الإعدادات',
+    general: 'عام',
+    interfaceLanguage: 'لغة الواجهة',
+    interfaceLanguageDetail: 'تتبع لغة جهازك. يمكنك تغييرها من إعدادات النظام.',
+    speech: 'الكلام',
+    speechRate: 'سرعة الكلام',
+    slower: 'أبطأ',
+    faster: 'أسرع',
+    normalRate: '{rate} (عادية)',
+    otherRate: '{rate}',
+    checkVoices: 'التحقق من الأصوات',
+    voiceInstalled: 'مثبّت',
+    voiceMissing: 'غير مثبّت',
+    voicesStepsIos:
+      'لإضافة صوت، افتح «الإعدادات»، ثم «تسهيلات الاستخدام»، ثم «المحتوى المنطوق» (أو «القراءة والتحدث»)، ثم «الأصوات».',
+    voicesStepsAndroid:
+      'لإضافة صوت، افتح إعدادات «تحويل النص إلى كلام» وثبّت البيانات الصوتية للغته.',
+    voicesStepsWeb:
+      'لإضافة صوت، ثبّته من إعدادات الكلام في هذا الجهاز، ثم أعد تشغيل المتصفح.',
+    openSystemSettings: 'فتح إعدادات النظام',
+
+    // About
+    about: 'حول التطبيق',
+    version: 'الإصدار {version}',
+    aboutOfflineTitle: 'يعمل دون اتصال',
+    aboutOffline:
+      'تُحفظ عباراتك على هذا الجهاز. لا تحتاج القوائم والبحث والتعديل والنقل الحرفي إلى اتصال بالإنترنت، ولا يلزم الاتصال إلا لتنزيل حزمة لغة أو صوت.',
+    aboutPrivacyTitle: 'الخصوصية',
+    aboutPrivacy:
+      'لا يوجد حساب، ولا يجمع التطبيق أي بيانات ولا يرسلها. يشمل النسخ الاحتياطي لهاتفك عباراتك إذا كان مفعّلًا، ولا توجد منها أي نسخة أخرى. على iPhone، قد تسجّل Apple اللغات التي يترجم بينها التطبيق، لكنها لا تسجّل النص.',
+    aboutTranslationTitle: 'الترجمة',
+    aboutTranslation:
+      'تأتي الاقتراحات من ميزة الترجمة في جهازك. وهي تعتمد على الجهاز ونظامه وزوج اللغات والحزم المنزَّلة، وقد تكون خاطئة.',
+    aboutVoicesTitle: 'الأصوات',
+    aboutVoices:
+      'تُنطق العبارات بالأصوات المثبّتة على هذا الجهاز فقط، ولا تُستخدم أصوات عبر الإنترنت أبدًا.',
+    aboutReadingsTitle: 'النقل الحرفي',
+    aboutReadings:
+      'يحوّل النقل الحرفي الكتابة إلى أحرف لاتينية، وقد لا يطابق نطق الكلمات. يعرض نظام البينيين النغمات كما ترد في القاموس. يمكنك تصحيح النقل الحرفي في أي وقت.',
+    aboutCreditsTitle: 'شكر وتقدير',
+    // Left-to-right marks keep each © and bracket with its Latin name.
+    aboutCredits:
+      'البينيين مقتبس بتصرّف من قاموس CC-CEDICT الذي تنشره MDBG بترخيص CC BY-SA 4.0، ومن Unihan Database وحقوقها \u200e© Unicode, Inc. (Unicode License)\u200e. يُعرض النقل الحرفي بخط Noto Sans وحقوقه \u200e© The Noto Project Authors (SIL Open Font License 1.1)\u200e. الأيقونات من Lucide بترخيص ISC License.',
+  },
+};

@@ -1,0 +1,190 @@
+import type { Catalog } from '../Catalog';
+
+export const es: Catalog<'one' | 'many'> = {
+  ownName: 'Español',
+
+  languages: {
+    ar: 'árabe',
+    'zh-Hans': 'chino (simplificado)',
+    'zh-Hant': 'chino (tradicional)',
+    nl: 'neerlandés',
+    en: 'inglés',
+    fr: 'francés',
+    de: 'alemán',
+    hi: 'hindi',
+    id: 'indonesio',
+    it: 'italiano',
+    ja: 'japonés',
+    ko: 'coreano',
+    pl: 'polaco',
+    'pt-BR': 'portugués (Brasil)',
+    ru: 'ruso',
+    es: 'español',
+    th: 'tailandés',
+    tr: 'turco',
+    uk: 'ucraniano',
+    vi: 'vietnamita',
+  },
+
+  counted: {
+    phraseCount: {
+      one: '{count} frase',
+      many: '{count} de frases',
+      other: '{count} frases',
+    },
+    deleteCollectionWarning: {
+      one: 'También se eliminará {count} frase. Esta acción no se puede deshacer.',
+      many: 'También se eliminarán {count} de frases. Esta acción no se puede deshacer.',
+      other:
+        'También se eliminarán {count} frases. Esta acción no se puede deshacer.',
+    },
+  },
+
+  text: {
+    // Everywhere
+    back: 'Atrás',
+    cancel: 'Cancelar',
+    close: 'Cerrar',
+    delete: 'Eliminar',
+    retry: 'Reintentar',
+    loading: 'Cargando',
+    pairName: '{first} → {second}',
+    pairNameSpoken: 'De {first} a {second}',
+
+    // Failures
+    saveFailed: 'No se pudo guardar. Inténtalo de nuevo',
+    openFailed: 'No se pudo abrir tu libro de frases',
+    openUnreachable:
+      'El almacenamiento de este dispositivo no respondió. No se modificó nada.',
+    openInOtherTab:
+      'Puede que esté abierto en otra pestaña. Ciérrala e inténtalo de nuevo. No se modificó nada.',
+    openUnreadable:
+      'El archivo no se puede leer y podría estar dañado. No se modificó nada.',
+    openNewer:
+      'Se guardó con una versión más reciente de esta app. Actualízala para abrirlo. No se modificó nada.',
+    openUnwritable:
+      'Puede que el dispositivo esté lleno. Libera espacio e inténtalo de nuevo. No se perdió nada.',
+    readFailed: 'No se pudieron cargar tus frases',
+    nothingChanged: 'No se modificó nada.',
+    screenFailed: 'Algo salió mal',
+    screenFailedDetail: 'Tus frases guardadas están a salvo.',
+    backToCollections: 'Volver a las colecciones',
+
+    // Choose pair
+    choosePair: 'Elegir idiomas',
+    choosePairIntro:
+      'Escribe frases en el primer idioma y guarda sus traducciones en el segundo.',
+    firstLanguage: 'Primer idioma',
+    secondLanguage: 'Segundo idioma',
+    chooseLanguage: 'Elige un idioma',
+    sameLanguage: 'Elige dos idiomas distintos',
+    continue: 'Continuar',
+
+    // Collections
+    collections: 'Colecciones',
+    noCollections: 'Aún no hay colecciones',
+    newPair: 'Nuevo par de idiomas',
+    deleteCollectionTitle: '¿Eliminar “{pair}”?',
+    deleteCollectionHint:
+      'Para eliminar una colección, deslízala o mantenla pulsada.',
+
+    // Phrase list
+    search: 'Buscar frases',
+    clearSearch: 'Borrar búsqueda',
+    noMatches: 'Sin resultados',
+    noPhrases: 'Aún no hay frases. Toca + para añadir una',
+    addPhrase: 'Añadir frase',
+    editPhraseHint: 'Edita esta frase',
+    play: 'Reproducir: {phrase}',
+    stopPlaying: 'Detener la reproducción: {phrase}',
+    reorder: 'Reordenar: {phrase}',
+    reorderHint: 'Mantén pulsado y arrastra',
+    reorderOffInSearch: 'Borra la búsqueda para reordenar las frases',
+    moveUp: 'Mover hacia arriba',
+    moveDown: 'Mover hacia abajo',
+    movedTo: 'Se movió a la posición {position} de {total}',
+    noVoice: 'No hay ninguna voz instalada en {language}',
+    speechFailed: 'No se pudo reproducir esta frase',
+
+    // Phrase editor
+    newPhrase: 'Nueva frase',
+    editPhrase: 'Editar frase',
+    save: 'Guardar',
+    sourceLabel: 'Frase en {language}',
+    translationLabel: 'Traducción al {language}',
+    readingLabel: 'Transcripción del {language}',
+    readingPlaceholder: 'Opcional, en letras latinas',
+    sourceTooLong:
+      'La frase es demasiado larga. El límite es de {limit} caracteres.',
+    translationTooLong:
+      'La traducción es demasiado larga. El límite es de {limit} caracteres.',
+    readingTooLong:
+      'La transcripción es demasiado larga. El límite es de {limit} caracteres.',
+    characterCount: '{count}/{limit}',
+    use: 'Usar',
+    useTranslation: 'Usar la traducción sugerida',
+    useReading: 'Usar la transcripción sugerida',
+    readingMayBeOff: 'Puede necesitar correcciones',
+    translationUnsupported:
+      'La traducción automática no está disponible para este par de idiomas en este dispositivo',
+    packNeeded: 'Se necesita un paquete de idioma',
+    download: 'Descargar',
+    downloading: 'Descargando…',
+    downloadFailed: 'No se pudo descargar el paquete. Se necesita conexión.',
+    downloadInSettings:
+      'Abre los ajustes del teléfono, busca “traducción” y descarga allí los dos idiomas.',
+    suggestionUnavailable: 'Sugerencia no disponible',
+    deletePhrase: 'Eliminar frase',
+    deletePhraseTitle: '¿Eliminar esta frase?',
+    cannotBeUndone: 'Esta acción no se puede deshacer.',
+    discardTitle: '¿Descartar los cambios?',
+    discardDetail: 'Tus cambios no se han guardado.',
+    discard: 'Descartar',
+    keepEditing: 'Seguir editando',
+
+    // Settings
+    settings: 'Ajustes',
+    general: 'General',
+    interfaceLanguage: 'Idioma de la interfaz',
+    interfaceLanguageDetail:
+      'Es el del dispositivo. Cámbialo en los ajustes del sistema.',
+    speech: 'Voz',
+    speechRate: 'Velocidad de la voz',
+    slower: 'Más lenta',
+    faster: 'Más rápida',
+    normalRate: '{rate} (normal)',
+    otherRate: '{rate}',
+    checkVoices: 'Comprobar voces',
+    voiceInstalled: 'Instalada',
+    voiceMissing: 'No instalada',
+    voicesStepsIos:
+      'Para añadir una voz, abre Ajustes (o Configuración) y ve a Accesibilidad, luego a Contenido leído (o Lectura y voz) y después a Voces.',
+    voicesStepsAndroid:
+      'Para añadir una voz, abre los ajustes de síntesis de voz (texto a voz) e instala los datos de voz de su idioma.',
+    voicesStepsWeb:
+      'Para añadir una voz, instálala en los ajustes de voz de este dispositivo y reinicia el navegador.',
+    openSystemSettings: 'Abrir ajustes del sistema',
+
+    // About
+    about: 'Acerca de',
+    version: 'Versión {version}',
+    aboutOfflineTitle: 'Funciona sin conexión',
+    aboutOffline:
+      'Tus frases se guardan en este dispositivo. Las listas, la búsqueda, la edición y las transcripciones no necesitan conexión. Solo hace falta para descargar un paquete de idioma o una voz.',
+    aboutPrivacyTitle: 'Privacidad',
+    aboutPrivacy:
+      'No hay ninguna cuenta y la app no recopila ni envía datos. La copia de seguridad del teléfono, si está activada, incluye tus frases: no existe ninguna otra copia. En el iPhone, Apple puede registrar qué idiomas traduce una app, pero no el texto.',
+    aboutTranslationTitle: 'Traducción',
+    aboutTranslation:
+      'Las sugerencias proceden del traductor del propio dispositivo. Dependen del dispositivo, de su sistema, del par de idiomas y de los paquetes descargados, y pueden contener errores.',
+    aboutVoicesTitle: 'Voces',
+    aboutVoices:
+      'Las frases solo se leen con las voces instaladas en este dispositivo, nunca con voces en línea.',
+    aboutReadingsTitle: 'Transcripciones',
+    aboutReadings:
+      'Una transcripción pasa otra escritura a letras latinas y puede no coincidir con la pronunciación. El pinyin muestra los tonos del diccionario. Siempre puedes corregir una transcripción.',
+    aboutCreditsTitle: 'Créditos',
+    aboutCredits:
+      'El pinyin es una adaptación de CC-CEDICT, publicado por MDBG (CC BY-SA 4.0), y de Unihan Database, © Unicode, Inc. (Unicode License). Las transcripciones usan la fuente Noto Sans, © The Noto Project Authors (SIL Open Font License 1.1). Los iconos son de Lucide (ISC License).',
+  },
+};

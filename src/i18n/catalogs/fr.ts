@@ -1,0 +1,192 @@
+import type { Catalog } from '../Catalog';
+
+export const fr: Catalog<'one' | 'many'> = {
+  ownName: 'Français',
+
+  languages: {
+    ar: 'arabe',
+    'zh-Hans': 'chinois (simplifié)',
+    'zh-Hant': 'chinois (traditionnel)',
+    nl: 'néerlandais',
+    en: 'anglais',
+    fr: 'français',
+    de: 'allemand',
+    hi: 'hindi',
+    id: 'indonésien',
+    it: 'italien',
+    ja: 'japonais',
+    ko: 'coréen',
+    pl: 'polonais',
+    'pt-BR': 'portugais (Brésil)',
+    ru: 'russe',
+    es: 'espagnol',
+    th: 'thaï',
+    tr: 'turc',
+    uk: 'ukrainien',
+    vi: 'vietnamien',
+  },
+
+  counted: {
+    phraseCount: {
+      one: '{count}\u00a0phrase',
+      many: '{count} de phrases',
+      other: '{count}\u00a0phrases',
+    },
+    deleteCollectionWarning: {
+      one: 'Cela supprimera aussi {count}\u00a0phrase. Cette action est irréversible.',
+      many: 'Cela supprimera aussi {count} de phrases. Cette action est irréversible.',
+      other:
+        'Cela supprimera aussi {count}\u00a0phrases. Cette action est irréversible.',
+    },
+  },
+
+  text: {
+    // Everywhere
+    back: 'Retour',
+    cancel: 'Annuler',
+    close: 'Fermer',
+    delete: 'Supprimer',
+    retry: 'Réessayer',
+    loading: 'Chargement',
+    pairName: '{first} → {second}',
+    pairNameSpoken: '{first} vers {second}',
+
+    // Failures
+    saveFailed: 'Impossible d’enregistrer. Réessayez',
+    openFailed: 'Impossible d’ouvrir votre carnet de phrases',
+    openUnreachable:
+      'Le stockage de cet appareil n’a pas répondu. Rien n’a été modifié.',
+    openInOtherTab:
+      'Il est peut-être ouvert dans un autre onglet. Fermez cet onglet, puis réessayez. Rien n’a été modifié.',
+    openUnreadable:
+      'Son fichier est illisible et peut-être endommagé. Rien n’a été modifié.',
+    openNewer:
+      'Il a été enregistré par une version plus récente de l’application. Mettez-la à jour pour l’ouvrir. Rien n’a été modifié.',
+    openUnwritable:
+      'L’appareil manque peut-être d’espace. Libérez-en, puis réessayez. Rien n’a été perdu.',
+    readFailed: 'Impossible de charger vos phrases',
+    nothingChanged: 'Rien n’a été modifié.',
+    screenFailed: 'Une erreur s’est produite',
+    screenFailedDetail: 'Vos phrases enregistrées sont intactes.',
+    backToCollections: 'Retour aux collections',
+
+    // Choose pair
+    choosePair: 'Choisir les langues',
+    choosePairIntro:
+      'Écrivez des phrases dans la première langue et gardez leur traduction dans la seconde.',
+    firstLanguage: 'Première langue',
+    secondLanguage: 'Seconde langue',
+    chooseLanguage: 'Choisir une langue',
+    sameLanguage: 'Choisissez deux langues différentes',
+    continue: 'Continuer',
+
+    // Collections
+    collections: 'Collections',
+    noCollections: 'Aucune collection pour l’instant',
+    newPair: 'Nouvelle paire de langues',
+    deleteCollectionTitle: 'Supprimer «\u00a0{pair}\u00a0»\u00a0?',
+    deleteCollectionHint:
+      'Pour supprimer une collection, balayez-la ou appuyez longuement dessus.',
+
+    // Phrase list
+    search: 'Rechercher une phrase',
+    clearSearch: 'Effacer la recherche',
+    noMatches: 'Aucun résultat',
+    noPhrases: 'Aucune phrase pour l’instant. Touchez + pour en ajouter une',
+    addPhrase: 'Ajouter une phrase',
+    editPhraseHint: 'Modifie cette phrase',
+    play: 'Écouter\u00a0: {phrase}',
+    stopPlaying: 'Arrêter la lecture\u00a0: {phrase}',
+    reorder: 'Déplacer\u00a0: {phrase}',
+    reorderHint: 'Appuyez longuement, puis faites glisser',
+    reorderOffInSearch: 'Effacez la recherche pour déplacer les phrases',
+    moveUp: 'Déplacer vers le haut',
+    moveDown: 'Déplacer vers le bas',
+    movedTo: 'Déplacée en position {position} sur {total}',
+    noVoice: 'Aucune voix installée en {language}',
+    speechFailed: 'Impossible de lire cette phrase',
+
+    // Phrase editor
+    newPhrase: 'Nouvelle phrase',
+    editPhrase: 'Modifier',
+    save: 'Enregistrer',
+    sourceLabel: 'Phrase en {language}',
+    translationLabel: 'Traduction en {language}',
+    // “Du” would have to elide before “arabe” and “ukrainien”.
+    readingLabel: 'Transcription\u00a0: {language}',
+    readingPlaceholder: 'Facultative, en lettres latines',
+    sourceTooLong:
+      'La phrase est trop longue. La limite est de {limit}\u00a0caractères.',
+    translationTooLong:
+      'La traduction est trop longue. La limite est de {limit}\u00a0caractères.',
+    readingTooLong:
+      'La transcription est trop longue. La limite est de {limit}\u00a0caractères.',
+    characterCount: '{count}/{limit}',
+    use: 'Utiliser',
+    useTranslation: 'Utiliser la traduction suggérée',
+    useReading: 'Utiliser la transcription suggérée',
+    readingMayBeOff: 'À corriger si nécessaire',
+    translationUnsupported:
+      'La traduction automatique n’est pas disponible pour cette paire de langues sur cet appareil',
+    packNeeded: 'Pack de langue requis',
+    download: 'Télécharger',
+    downloading: 'Téléchargement…',
+    downloadFailed:
+      'Impossible de télécharger le pack. Une connexion est nécessaire.',
+    downloadInSettings:
+      'Ouvrez les paramètres du téléphone, recherchez «\u00a0traduction\u00a0» et téléchargez-y les deux langues.',
+    suggestionUnavailable: 'Suggestion indisponible',
+    deletePhrase: 'Supprimer la phrase',
+    deletePhraseTitle: 'Supprimer cette phrase\u00a0?',
+    cannotBeUndone: 'Cette action est irréversible.',
+    discardTitle: 'Abandonner les modifications\u00a0?',
+    discardDetail: 'Vos modifications n’ont pas été enregistrées.',
+    discard: 'Abandonner',
+    keepEditing: 'Continuer à modifier',
+
+    // Settings
+    settings: 'Paramètres',
+    general: 'Général',
+    interfaceLanguage: 'Langue de l’interface',
+    interfaceLanguageDetail:
+      'Suit celle de l’appareil. Modifiez-la dans les paramètres système.',
+    speech: 'Synthèse vocale',
+    speechRate: 'Débit vocal',
+    slower: 'Plus lent',
+    faster: 'Plus rapide',
+    normalRate: '{rate} (normal)',
+    otherRate: '{rate}',
+    checkVoices: 'Vérifier les voix',
+    voiceInstalled: 'Installée',
+    voiceMissing: 'Non installée',
+    voicesStepsIos:
+      'Pour ajouter une voix, ouvrez Réglages, puis Accessibilité, puis Contenu énoncé (ou Lire et énoncer), puis Voix.',
+    voicesStepsAndroid:
+      'Pour ajouter une voix, ouvrez les paramètres de synthèse vocale et installez les données vocales de sa langue.',
+    voicesStepsWeb:
+      'Pour ajouter une voix, installez-la dans les paramètres de synthèse vocale de cet appareil, puis redémarrez le navigateur.',
+    openSystemSettings: 'Ouvrir les paramètres système',
+
+    // About
+    about: 'À propos',
+    version: 'Version {version}',
+    aboutOfflineTitle: 'Fonctionne hors ligne',
+    aboutOffline:
+      'Vos phrases sont stockées sur cet appareil. Les listes, la recherche, la modification et les transcriptions fonctionnent sans connexion. Seul le téléchargement d’un pack de langue ou d’une voix en demande une.',
+    aboutPrivacyTitle: 'Confidentialité',
+    aboutPrivacy:
+      'Il n’y a pas de compte, et l’application ne collecte ni n’envoie aucune donnée. La sauvegarde de votre téléphone, si elle est activée, inclut vos phrases\u00a0: il n’en existe aucune autre copie. Sur iPhone, Apple peut enregistrer les langues qu’une application traduit, mais pas le texte.',
+    aboutTranslationTitle: 'Traduction',
+    aboutTranslation:
+      'Les suggestions proviennent de la traduction intégrée à votre appareil. Elles dépendent de l’appareil, de son système, de la paire de langues et des packs téléchargés, et peuvent être erronées.',
+    aboutVoicesTitle: 'Voix',
+    aboutVoices:
+      'Les phrases ne sont lues que par les voix installées sur cet appareil, jamais par des voix en ligne.',
+    aboutReadingsTitle: 'Transcriptions',
+    aboutReadings:
+      'Une transcription convertit une écriture en lettres latines et ne reflète pas toujours la prononciation. Le pinyin indique les tons du dictionnaire. Vous pouvez corriger une transcription à tout moment.',
+    aboutCreditsTitle: 'Crédits',
+    aboutCredits:
+      'Le pinyin est adapté de CC-CEDICT, publié par MDBG (CC BY-SA 4.0), et de la base Unihan Database, © Unicode, Inc. (Unicode License). Les transcriptions sont composées en Noto Sans, © The Noto Project Authors (SIL Open Font License 1.1). Les icônes proviennent de Lucide (ISC License).',
+  },
+};
