@@ -37,7 +37,10 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/icons/favicon.png' },
   plugins: [
     // Without async routes, a screen that was never visited still opens offline.
-    ['expo-router', { root: './src/routes', asyncRoutes: false }],
+    [
+      'expo-router',
+      { root: './src/routes', asyncRoutes: false, sitemap: false },
+    ],
     // Declaring the interface languages lets phones offer a per-app language.
     [
       'expo-localization',

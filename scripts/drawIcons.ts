@@ -1,6 +1,6 @@
-import { execFileSync } from 'node:child_process';
-
 import { chromium } from '@playwright/test';
+
+import { LAUNCH_OPTIONS } from '../e2e/support/chromium';
 
 const BLUE = '#0B50D0';
 const WHITE = '#FFFFFF';
@@ -49,9 +49,7 @@ function svgOf({ pixels, scale, ground }: Icon) {
 }
 
 async function drawIcons() {
-  const browser = await chromium.launch({
-    executablePath: execFileSync('which', ['chromium']).toString().trim(),
-  });
+  const browser = await chromium.launch(LAUNCH_OPTIONS);
   try {
     const page = await browser.newPage();
     for (const icon of ICONS) {

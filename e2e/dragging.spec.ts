@@ -1,0 +1,153 @@
+import { launchWith, queryStored } from './support/phrasebookFile';
+import { dragOnto, lift, press } from './support/pointer';
+import { numbered } from './support/samples';
+import { addPhrase, boxOf, rowOf, save, shown, sources } from './support/steps';
+import { expect, test } from './support/test';
+
+const row = (page, number) => rowOf(page, `Phrase ${number}`);
+
+async function storedOrder(page) {
+  const rows = await queryStored(
+    page,
+    'SELECT source_text FROM phrases ORDER BY sort_index',
+  );
+  return rows.map(({ source_text }) => Number(source_text.split(' ')[1]));
+}
+
+async function expectShownInOrder(page, ...numbers) {
+  const run = numbers.map(number => `Phrase ${number},`).join('');
+  await expect
+    .poll(async () => `${await sources(page).allTextContents()},`)
+    .toContain(run);
+}
+
+/** Scrolls by wheel until the row stands in the upper half of the screen. */
+async function scrollTo(page, number) {
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    const isDrawn = (await row(page, number).count()) > 0;
+    const distance = isDrawn ? (await boxOf(row(page, number))).y - 250 : 1500;
+    await page.mouse.wheel(0, distance);
+    expect(Math.abs(distance)).toBeLessThan(5);
+  }).toPass({ intervals: [150] });
+}
+
+for (const kind of ['mouse', 'touch']) {
+  test.describe(kind, () => {
+    test('8. Order survives relaunch, in a scrolled list', async ({
+      restartBrowser,
+    }) => {
+      let page = await restartBrowser();
+      await launchWith(page, numbered(200));
+      await scrollTo(page, 80);
+      await dragOnto(row(page, 83), row(page, 80), kind);
+      await expectShownInOrder(page, 79, 83, 80, 81, 82, 84);
+      await dragOnto(row(page, 80), row(page, 82), kind);
+      await expectShownInOrder(page, 79, 83, 81, 82, 80, 84);
+
+      page = await restartBrowser();
+      await row(page, 1).waitFor();
+      expect((await storedOrder(page)).slice(78, 84)).toEqual([
+        79, 83, 81, 82, 80, 84,
+      ]);
+    });
+
+    test('a row held at the edge scrolls far past what was drawn', async ({
+      page,
+    }) => {
+      await launchWith(page, numbered(70));
+      await scrollTo(page, 12);
+      const held = await lift(row(page, 12), kind);
+      await held.moveBy(0, 530);
+      await expect(row(page, 70)).toBeInViewport({ ratio: 1, timeout: 60_000 });
+      await expect(row(page, 12)).toBeInViewport();
+      await page.waitForTimeout(1000);
+      await held.release();
+      await expectShownInOrder(page, 69, 70, 12);
+    });
+
+    test('a drop in place leaves the next drag true', async ({ page }) => {
+      await launchWith(page, numbered(40));
+      const held = await lift(row(page, 5), kind);
+      await held.release();
+      await scrollTo(page, 4);
+      await dragOnto(row(page, 5), row(page, 6), kind);
+      await expectShownInOrder(page, 4, 6, 5, 7);
+    });
+
+    test('a row lifted after a swipe stays put and is set down again', async ({
+      page,
+    }) => {
+      await launchWith(page, numbered(5));
+      const swipe = await press(row(page, 1).getByTestId('drag-handle'), kind);
+      await swipe.moveBy(0, 200);
+      await swipe.release();
+      const held = await lift(row(page, 2), kind);
+      await held.release();
+      await row(page, 4).getByTestId('phrase-text').click();
+      await expect(page.getByTestId('source')).toHaveValue('Phrase 4');
+      expect(await storedOrder(page)).toEqual([1, 2, 3, 4, 5]);
+    });
+  });
+}
+
+test('a drag is true after scrolling up from a new phrase', async ({
+  page,
+}) => {
+  await launchWith(page, numbered(2000));
+  await addPhrase(page, 'Phrase 2001', 'Frase 2001');
+  await expect(row(page, 2001)).toBeInViewport({ ratio: 1 });
+  await page.mouse.move(200, 400);
+  for (let turn = 0; turn < 8; turn++) {
+    await page.mouse.wheel(0, -500);
+    await page.waitForTimeout(150);
+  }
+  await scrollTo(page, 1965);
+  await dragOnto(row(page, 1968), row(page, 1965), 'mouse');
+  await expectShownInOrder(page, 1964, 1968, 1965, 1966, 1967, 1969);
+});
+
+test('an edit keeps the list where it was', async ({ page }) => {
+  await launchWith(page, numbered(200));
+  await scrollTo(page, 60);
+  const before = await boxOf(row(page, 60));
+  await row(page, 60).getByTestId('phrase-text').click();
+  await page
+    .getByTestId('translation')
+    .fill('Una frase mucho más larga '.repeat(3));
+  await save(page);
+  await expect(row(page, 60)).toContainText('mucho');
+  expect((await boxOf(row(page, 60))).y).toBeCloseTo(before.y, 0);
+  await dragOnto(row(page, 62), row(page, 61), 'mouse');
+  await expectShownInOrder(page, 60, 62, 61, 63);
+});
+
+test('a finger on a row scrolls the list, and opens nothing', async ({
+  page,
+}) => {
+  await launchWith(page, numbered(40));
+  const held = await press(row(page, 6).getByTestId('phrase-text'), 'touch');
+  await held.moveBy(0, -400);
+  await held.release();
+  await expect(row(page, 1)).not.toBeInViewport();
+  await expect(page.getByTestId('source')).toHaveCount(0);
+});
+
+test('arrow keys move a row and keep its focus', async ({ page }) => {
+  await launchWith(page, numbered(4));
+  await row(page, 1).getByTestId('drag-handle').focus();
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('ArrowDown');
+  await expectShownInOrder(page, 2, 3, 1, 4);
+});
+
+test('nothing can be dragged during a search', async ({ page }) => {
+  await launchWith(page, numbered(3));
+  await page.getByTestId('search').fill('phrase');
+  await expect(
+    page.getByText('Clear the search to reorder phrases'),
+  ).toBeVisible();
+  await expect(shown(page, 'drag-handle').first()).toBeDisabled();
+  await dragOnto(row(page, 3), row(page, 1), 'mouse');
+  expect(await storedOrder(page)).toEqual([1, 2, 3]);
+});

@@ -1,0 +1,50 @@
+import type { Page } from '@playwright/test';
+
+// Written as text: these run in the page, where a compiler's helpers are missing.
+
+/** Replaces Chromium's on-device `Translator`, so the real adapter gets answers. */
+export async function replaceTranslator(
+  page: Page,
+  availability: 'available' | 'downloadable' | 'unavailable',
+  answers: Record<string, string> = {},
+) {
+  await page.addInitScript(`{
+    let state = ${JSON.stringify(availability)};
+    const answers = ${JSON.stringify(answers)};
+    globalThis.Translator = {
+      availability: async () => state,
+      async create() {
+        if (state === 'downloadable' && !navigator.userActivation.isActive) {
+          throw new DOMException('No gesture', 'NotAllowedError');
+        }
+        if (state === 'downloadable' && !navigator.onLine) {
+          throw new DOMException('Offline', 'NetworkError');
+        }
+        state = 'available';
+        return { translate: async text => answers[text] ?? '', destroy() {} };
+      },
+    };
+  }`);
+}
+
+/** Gives the page local voices. What is spoken collects in `globalThis.spoken`. */
+export async function replaceVoices(page: Page, tags: string[]) {
+  await page.addInitScript(`{
+    const voices = ${JSON.stringify(tags)}.map(lang => (
+      { lang, name: lang, voiceURI: lang, localService: true, default: false }
+    ));
+    globalThis.spoken = [];
+    globalThis.SpeechSynthesisUtterance = class {};
+    Object.defineProperty(globalThis, 'speechSynthesis', { value: {
+      getVoices: () => voices,
+      addEventListener() {},
+      removeEventListener() {},
+      cancel() {},
+      speak(utterance) {
+        const { text, rate, voice } = utterance;
+        spoken.push({ text, rate, voice: voice.lang });
+        setTimeout(() => utterance.onstart({}));
+      },
+    } });
+  }`);
+}
