@@ -4,7 +4,7 @@ export function launchTarget(
   hasCollections: boolean,
   lastCollectionId: string | null,
 ) {
-  if (!hasCollections) return paths.choosePair;
+  if (!hasCollections) return paths.firstRun;
   return lastCollectionId === null
     ? paths.collections
     : paths.phraseList(lastCollectionId);

@@ -1,6 +1,7 @@
 /** Destinations carry ids only; each screen reads what it shows. */
 export const paths = {
   choosePair: '/choose-pair',
+  firstRun: '/choose-pair?firstRun=1',
   collections: '/collections',
   settings: '/settings',
   voices: '/settings/voices',

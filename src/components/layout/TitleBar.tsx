@@ -68,7 +68,7 @@ export function TitleBar(props: TitleBarProps) {
       >
         {title}
       </Wording>
-      {atEnd}
+      {atEnd ?? (tone === 'home' && <View style={styles.slot} />)}
     </View>
   );
 }

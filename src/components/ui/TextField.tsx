@@ -91,9 +91,11 @@ const styles = StyleSheet.create({
   text: {
     maxHeight: MAX_HEIGHT,
     paddingHorizontal: space.m,
+    // A margin, so that scrolled text stops short of the label.
+    marginVertical: space.s,
     // iOS ignores the vertical shorthand on a multiline field.
-    paddingTop: space.m,
-    paddingBottom: space.m,
+    paddingTop: space.xs,
+    paddingBottom: space.xs,
   },
   footer: {
     flexDirection: 'row',

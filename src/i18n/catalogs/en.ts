@@ -102,9 +102,9 @@ export const en = {
     newPhrase: 'New phrase',
     editPhrase: 'Edit phrase',
     save: 'Save',
-    sourceLabel: 'Phrase ({language})',
-    translationLabel: 'Translation ({language})',
-    readingLabel: 'Reading ({language})',
+    sourceLabel: 'Phrase · {language}',
+    translationLabel: 'Translation · {language}',
+    readingLabel: 'Reading · {language}',
     readingPlaceholder: 'Optional, in Latin letters',
     sourceTooLong: 'The phrase is too long. The limit is {limit} characters.',
     translationTooLong:

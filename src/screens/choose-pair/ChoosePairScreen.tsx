@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 
 import { Page } from '@/components/layout/Page';
 import { ScrollingBody } from '@/components/layout/ScrollingBody';
@@ -15,8 +15,13 @@ export default function ChoosePairScreen() {
   const { t } = useMessages();
   const router = useRouter();
   const form = useChoosePair();
+  const { firstRun } = useLocalSearchParams();
   return (
-    <Page tone="inner" title={t('choosePair')} onBack={() => router.back()}>
+    <Page
+      tone={firstRun ? 'home' : 'inner'}
+      title={t('choosePair')}
+      onBack={firstRun ? undefined : () => router.back()}
+    >
       <ScrollingBody>
         <Wording color={palette.quietInk}>{t('choosePairIntro')}</Wording>
         <LanguageSelect

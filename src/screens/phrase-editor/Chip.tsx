@@ -13,14 +13,13 @@ interface ChipProps extends TappableProps {
 }
 
 export function Chip({ text, icon: Icon, isSelected, ...props }: ChipProps) {
-  const ink = isSelected ? palette.onBlue : palette.blue;
   // On the web a button is "pressed"; phones call the same state "selected".
   const state = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
   return (
     <Tappable {...props} {...{ [state]: isSelected }} style={styles.target}>
       <View style={[styles.pill, isSelected && styles.selected]}>
-        {Icon && <Icon size={glyph.status} color={ink} />}
-        <Wording variant="link" color={ink} style={styles.text}>
+        {Icon && <Icon size={glyph.status} color={palette.blue} />}
+        <Wording variant="link" color={palette.blue} style={styles.text}>
           {text}
         </Wording>
       </View>
@@ -40,6 +39,6 @@ const styles = StyleSheet.create({
     borderColor: palette.blue,
     borderRadius: corner.round,
   },
-  selected: { backgroundColor: palette.blue },
+  selected: { borderColor: palette.card, backgroundColor: palette.card },
   text: { flexShrink: 1 },
 });
