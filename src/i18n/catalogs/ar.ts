@@ -187,8 +187,8 @@ export const ar: Catalog<'zero' | 'one' | 'two' | 'few' | 'many'> = {
     aboutReadings:
       'يحوّل النقل الحرفي الكتابة إلى أحرف لاتينية، وقد لا يطابق نطق الكلمات. يعرض نظام البينيين النغمات كما ترد في القاموس. يمكنك تصحيح النقل الحرفي في أي وقت.',
     aboutCreditsTitle: 'شكر وتقدير',
-    // Left-to-right marks keep each © and bracket with its Latin name.
+    // Left-to-right marks keep © and the dot of “Inc.” with their Latin names.
     aboutCredits:
-      'البينيين مقتبس بتصرّف من قاموس CC-CEDICT الذي تنشره MDBG بترخيص CC BY-SA 4.0، ومن Unihan Database وحقوقها \u200e© Unicode, Inc. (Unicode License)\u200e. يُعرض النقل الحرفي بخط Noto Sans وحقوقه \u200e© The Noto Project Authors (SIL Open Font License 1.1)\u200e. الأيقونات من Lucide بترخيص ISC License.',
+      'البينيين مقتبس بتصرّف من قاموس CC-CEDICT الذي تنشره MDBG بترخيص CC BY-SA 4.0، ومن Unihan Database وحقوقها \u200e© Unicode, Inc.\u200e بترخيص Unicode License. يُعرض النقل الحرفي بخط Noto Sans وحقوقه \u200e© The Noto Project Authors بترخيص SIL Open Font License 1.1. الأيقونات من Lucide بترخيص ISC License.',
   },
 };

@@ -107,7 +107,7 @@ export const fr: Catalog<'one' | 'many'> = {
     speechFailed: 'Impossible de lire cette phrase',
 
     // Phrase editor
-    newPhrase: 'Nouvelle phrase',
+    newPhrase: 'Ajouter',
     editPhrase: 'Modifier',
     save: 'Enregistrer',
     sourceLabel: 'Phrase en {language}',

@@ -110,7 +110,7 @@ export const ru: Catalog<'one' | 'few' | 'many'> = {
 
     // Phrase editor
     newPhrase: 'Новая фраза',
-    editPhrase: 'Правка фразы',
+    editPhrase: 'Правка',
     save: 'Сохранить',
     sourceLabel: 'Фраза: {language}',
     translationLabel: 'Перевод: {language}',
