@@ -1,4 +1,4 @@
-type SqlValue = string | number | null;
+export type SqlValue = string | number | null;
 
 /** The slice of expo-sqlite's database that the app uses. */
 export interface Connection {

@@ -3,9 +3,9 @@ import { customRandom, urlAlphabet } from 'nanoid';
 import { collectionsTable } from './collections';
 import type { Connection } from './Connection';
 import { phrasesTable } from './phrases';
+import { type FileFailure, prepareFile } from './prepareFile';
 import { settingsTable } from './settings';
-import { UPGRADES } from './upgrades';
-import { createWorkQueue, type WorkQueue } from './workQueue';
+import { createWorkQueue } from './workQueue';
 
 const ID_LENGTH = 21;
 
@@ -21,7 +21,7 @@ export interface Storage {
   close(): Promise<void>;
 }
 
-export type OpenFailure = 'unreachable' | 'unreadable' | 'newer' | 'unwritable';
+export type OpenFailure = 'unreachable' | FileFailure;
 
 /** Opens the file and brings it up to date. A failure loses and resets nothing. */
 export async function openStorage(
@@ -45,35 +45,4 @@ export async function openStorage(
     settings: settingsTable(queue),
     close,
   };
-}
-
-async function prepareFile(
-  sql: Connection,
-  queue: WorkQueue,
-): Promise<OpenFailure | null> {
-  // The version is read before anything that writes, even the journal mode.
-  const [header] = await sql
-    .getAllAsync<{ user_version: number }>('PRAGMA user_version', [])
-    .catch(() => []);
-  if (!header) return 'unreadable';
-  if (header.user_version > UPGRADES.length) return 'newer';
-
-  try {
-    // FULL syncs at each commit, so a confirmed write outlives a flat battery.
-    await sql.execAsync(`
-      PRAGMA foreign_keys = ON;
-      PRAGMA journal_mode = WAL;
-      PRAGMA synchronous = FULL;
-    `);
-    for (const [from, upgrade] of UPGRADES.entries()) {
-      if (from < header.user_version) continue;
-      await queue.write(async () => {
-        await sql.execAsync(upgrade);
-        await sql.execAsync(`PRAGMA user_version = ${from + 1}`);
-      });
-    }
-    return null;
-  } catch {
-    return 'unwritable';
-  }
 }

@@ -22,19 +22,23 @@ export function rowsAfter(collectionId: string, after: OrderKey | null) {
   };
 }
 
-/** Writes one row, unless its neighbours leave no room. Call in a transaction. */
+/**
+ * Writes one row, unless its neighbours leave no room, and resolves to whether
+ * the order changed. Call in a transaction.
+ */
 export async function storeMove(
   sql: Connection,
   collectionId: string,
   { id, afterId }: Move,
-): Promise<void> {
-  const above = afterId === null ? null : await orderKeyOf(sql, afterId);
+): Promise<boolean> {
+  const above =
+    afterId === null ? null : await orderKeyOf(sql, collectionId, afterId);
   const { from, values } = rowsAfter(collectionId, above);
   const [below] = await sql.getAllAsync<Omit<OrderKey, 'createdAt'>>(
     `SELECT id, sort_index AS sortIndex ${from} LIMIT 1`,
     values,
   );
-  if (below?.id === id) return;
+  if (id === afterId || id === below?.id) return false;
 
   const sortIndex = sortIndexBetween(
     above?.sortIndex ?? null,
@@ -47,13 +51,18 @@ export async function storeMove(
   );
   if (changes === 0) throw new Error('The moved phrase no longer exists');
   if (sortIndex === null) await renumber(sql, collectionId, { id, afterId });
+  return true;
 }
 
-async function orderKeyOf(sql: Connection, id: string): Promise<OrderKey> {
+async function orderKeyOf(
+  sql: Connection,
+  collectionId: string,
+  id: string,
+): Promise<OrderKey> {
   const [key] = await sql.getAllAsync<OrderKey>(
     `SELECT sort_index AS sortIndex, created_at AS createdAt, id
-     FROM phrases WHERE id = ?`,
-    [id],
+     FROM phrases WHERE id = ? AND collection_id = ?`,
+    [id, collectionId],
   );
   if (!key) throw new Error('The phrase above no longer exists');
   return key;

@@ -23,15 +23,16 @@ const contentValues = (content: PhraseContent) => [
 ];
 
 export function phrasesTable(queue: WorkQueue, newId: () => string) {
-  function change<T>(
+  /** `work` resolves to whether it changed anything. */
+  function change(
     collectionId: string,
-    work: (sql: Connection, now: string) => Promise<T>,
+    work: (sql: Connection, now: string) => Promise<boolean>,
   ) {
     return queue.write(async sql => {
       const now = new Date().toISOString();
-      const result = await work(sql, now);
-      await markCollectionChanged(sql, collectionId, now);
-      return result;
+      if (await work(sql, now)) {
+        await markCollectionChanged(sql, collectionId, now);
+      }
     });
   }
 
@@ -48,9 +49,9 @@ export function phrasesTable(queue: WorkQueue, newId: () => string) {
     },
 
     /** Adds a phrase at the bottom and resolves to its id. */
-    add: (collectionId: string, content: PhraseContent) =>
-      change(collectionId, async (sql, now) => {
-        const id = newId();
+    async add(collectionId: string, content: PhraseContent) {
+      const id = newId();
+      await change(collectionId, async (sql, now) => {
         await sql.runAsync(
           `INSERT INTO phrases (${CONTENT_COLUMNS},
              id, created_at, updated_at, collection_id, sort_index)
@@ -58,23 +59,30 @@ export function phrasesTable(queue: WorkQueue, newId: () => string) {
              (SELECT max(sort_index) FROM phrases WHERE collection_id = ?), 0))`,
           [...contentValues(content), id, now, now, collectionId, collectionId],
         );
-        return id;
-      }),
+        return true;
+      });
+      return id;
+    },
 
     update: (collectionId: string, id: string, content: PhraseContent) =>
       change(collectionId, async (sql, now) => {
         const { changes } = await sql.runAsync(
           `UPDATE phrases SET (${CONTENT_COLUMNS}, updated_at)
              = (?, ?, ?, ?, ?, ?)
-           WHERE id = ?`,
-          [...contentValues(content), now, id],
+           WHERE id = ? AND collection_id = ?`,
+          [...contentValues(content), now, id, collectionId],
         );
         if (changes === 0) throw new Error('The phrase no longer exists');
+        return true;
       }),
 
     remove: (collectionId: string, id: string) =>
       change(collectionId, async sql => {
-        await sql.runAsync('DELETE FROM phrases WHERE id = ?', [id]);
+        const { changes } = await sql.runAsync(
+          'DELETE FROM phrases WHERE id = ? AND collection_id = ?',
+          [id, collectionId],
+        );
+        return changes > 0;
       }),
 
     move: (collectionId: string, move: Move) =>

@@ -14,9 +14,21 @@ export interface WorkQueue {
  */
 export function createWorkQueue(sql: Connection): WorkQueue {
   let lastJob: Promise<unknown> = Promise.resolve();
+  let mayBeInTransaction = false;
+
+  // Also fails when SQLite has rolled back by itself, as it may on a full disk.
+  const rollBack = () =>
+    sql.execAsync('ROLLBACK').then(
+      () => true,
+      () => false,
+    );
 
   function enqueue<T>(work: Work<T>): Promise<T> {
-    const job = lastJob.then(() => work(sql));
+    const job = lastJob.then(async () => {
+      if (mayBeInTransaction) await rollBack();
+      mayBeInTransaction = false;
+      return work(sql);
+    });
     lastJob = job.catch(() => undefined);
     return job;
   }
@@ -28,8 +40,7 @@ export function createWorkQueue(sql: Connection): WorkQueue {
       await sql.execAsync('COMMIT');
       return result;
     } catch (error) {
-      // After some errors, a full disk among them, SQLite has already rolled back.
-      await sql.execAsync('ROLLBACK').catch(() => undefined);
+      mayBeInTransaction = !(await rollBack());
       throw error;
     }
   }

@@ -1,0 +1,69 @@
+import { copyFileSync, readFileSync } from 'node:fs';
+
+import { loadBook, phrase } from '@/test/book';
+import { expectSound, scratchPaths, select } from '@/test/databaseFile';
+
+import { UPGRADES } from './upgrades';
+
+const newPath = scratchPaths();
+const schemaOf = ({ file }) =>
+  select(file, 'SELECT name, sql FROM sqlite_schema ORDER BY name');
+
+describe.each(UPGRADES.map((_, index) => index + 1))(
+  'a version %i file',
+  version => {
+    const fixture = require.resolve(`./fixtures/version${version}.db`);
+    const held = jest.requireActual(`./fixtures/version${version}.json`);
+
+    function openCopy() {
+      const path = newPath();
+      copyFileSync(fixture, path);
+      return loadBook({ path, pair: held.collections[0] });
+    }
+
+    test('is kept at that version', () => {
+      const USER_VERSION_OFFSET = 60;
+      expect(readFileSync(fixture).readInt32BE(USER_VERSION_OFFSET)).toBe(
+        version,
+      );
+    });
+
+    test('opens whole', async () => {
+      const { library, storage, file } = await openCopy();
+      const collections = [];
+      for (const { id, firstLang, secondLang } of await library.list()) {
+        const store = library.storeOf(id);
+        await store.load();
+        const phrases = store
+          .getState()
+          .phrases.map(row => [
+            row.sourceText,
+            row.translation,
+            row.romanization,
+            row.translationOrigin,
+            row.romanizationOrigin,
+          ]);
+        collections.push({ firstLang, secondLang, phrases });
+      }
+      const { speechRate, lastCollectionId } = await storage.settings.read();
+      const last = await storage.collections.find(lastCollectionId);
+
+      expect({
+        speechRate,
+        lastCollection: last.secondLang,
+        collections,
+      }).toEqual(held);
+      expectSound(file);
+    });
+
+    test('ends with the schema of a new file, and takes writes', async () => {
+      const book = await openCopy();
+      expect(schemaOf(book)).toEqual(schemaOf(await loadBook()));
+
+      const [first, ...rest] = book.stored();
+      await book.store.add(phrase('new'));
+      await book.drop('new', first);
+      expect(book.stored()).toEqual([first, 'new', ...rest]);
+    });
+  },
+);
