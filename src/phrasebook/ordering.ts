@@ -33,13 +33,15 @@ export function moveBetweenPositions(
   return { id: moved.id, afterId: above?.id ?? null };
 }
 
+/** A move that names a row no longer there changes nothing. */
 export function applyMove<Row extends { id: string }>(
   rows: readonly Row[],
   { id, afterId }: Move,
 ): readonly Row[] {
   const moved = rows.find(row => row.id === id);
-  if (!moved) return rows;
   const others = rows.filter(row => row !== moved);
-  others.splice(others.findIndex(row => row.id === afterId) + 1, 0, moved);
+  const above = others.findIndex(row => row.id === afterId);
+  if (!moved || (afterId !== null && above === -1)) return rows;
+  others.splice(above + 1, 0, moved);
   return others;
 }

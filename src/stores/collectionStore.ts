@@ -40,6 +40,8 @@ export function createCollectionStore(storage: Storage, collectionId: string) {
   let loading: Promise<void> | null = null;
 
   function publish(change: Partial<CollectionState> = {}) {
+    // A read that was under way must not bring a deleted collection back.
+    if (store.getState().status === 'missing') return;
     const phrases = unconfirmedMoves.reduce(applyMove, stored);
     store.setState({ ...change, phrases });
   }
@@ -78,7 +80,7 @@ export function createCollectionStore(storage: Storage, collectionId: string) {
     }
     loading ??= readAll().catch(() => {
       loading = null;
-      store.setState({ status: 'failed' });
+      publish({ status: 'failed' });
     });
     return loading;
   }
