@@ -1,7 +1,8 @@
 export const MAX_CHARACTERS = 500;
 
-// With the u flag, the surrogate range matches only halves that lack a partner.
-const UNSTORABLE = /[\0\ud800-\udfff]/gu;
+// Not the u flag: compiled down, it takes the letter before a lone half too.
+const PAIR_OR_UNSTORABLE =
+  /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 const FOREIGN_LINE_END = /\r\n?|\u0085/g;
 const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
@@ -9,7 +10,7 @@ const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 /** Typed or pasted text as it is stored. Text with nothing to see is empty. */
 export function cleanText(typed: string): string {
   const text = typed
-    .replace(UNSTORABLE, '')
+    .replace(PAIR_OR_UNSTORABLE, '$1')
     .replace(FOREIGN_LINE_END, '\n')
     .trim();
   return VISIBLE.test(text) ? text : '';

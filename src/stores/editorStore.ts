@@ -85,21 +85,27 @@ export function createEditorStore(dependencies: Dependencies) {
     }
   }
 
-  /** Resolves to whether the draft may now be written. */
-  async function catchUp(): Promise<boolean> {
+  /** Writes in the same turn as the last check, so no answer slips in between. */
+  async function catchUpAndWrite(): Promise<void> {
     const holdsBefore = holds;
     const source = draft().sourceText.clean;
     if (translationLags(draft()) && gaveUpOn !== source) {
       await translations.askNow();
-      if (holds !== holdsBefore) return false;
+      if (holds !== holdsBefore) return;
       if (translationLags(draft())) {
         gaveUpOn = source;
         store.setState({ phase: 'editing' });
-        return false;
+        return;
       }
     }
-    if (readingLags(draft())) await readings?.runNow();
-    return holds === holdsBefore;
+    // A translation that lands meanwhile gives the reading a new text to follow.
+    let awaited: string | null = null;
+    while (readingLags(draft()) && awaited !== textToRead(draft())) {
+      awaited = textToRead(draft());
+      await readings?.runNow();
+      if (holds !== holdsBefore) return;
+    }
+    await finishWith(() => persist(contentOf(draft())));
   }
 
   /** Calls off a Save that is still waiting, since the user has moved on. */
@@ -134,14 +140,15 @@ export function createEditorStore(dependencies: Dependencies) {
     },
 
     edit(event: UserEdit) {
-      holdSave();
+      const before = draft();
       dispatch(event);
+      if (draft() !== before) holdSave();
     },
 
     async save() {
       if (!isIn('editing', 'writeFailed') || !canSave(draft())) return;
       store.setState({ phase: 'catchingUp' });
-      if (await catchUp()) await finishWith(() => persist(contentOf(draft())));
+      await catchUpAndWrite();
     },
 
     stop() {

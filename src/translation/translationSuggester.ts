@@ -28,8 +28,8 @@ export function createTranslationSuggester({
   onSuggestion,
   onNotice,
 }: Dependencies) {
-  /** Whether the source's pause has passed with no pack to translate it. */
-  let waitsForPack = false;
+  /** Whether the source was asked for in vain, and waits for the next check. */
+  let isUnanswered = false;
   let notice: TranslationNotice | null = null;
 
   function setNotice(next: TranslationNotice | null) {
@@ -39,7 +39,7 @@ export function createTranslationSuggester({
 
   const pack = createPackWatcher(translator, pair, status => {
     setNotice(status === 'installed' ? null : status);
-    if (status === 'installed' && waitsForPack) void request.runNow();
+    if (status === 'installed' && isUnanswered) void request.runNow();
   });
 
   const request = createLatestRequest(
@@ -47,8 +47,8 @@ export function createTranslationSuggester({
     async (source, isLatest) => {
       const isInstalled = await pack.isInstalled();
       if (!isLatest()) return;
-      waitsForPack = !isInstalled;
-      if (waitsForPack) return;
+      isUnanswered = !isInstalled;
+      if (isUnanswered) return;
 
       const text = await withinTime(ANSWER_TIME_LIMIT_MS, () =>
         translator.translate(source, pair.firstLang, pair.secondLang),
@@ -57,17 +57,17 @@ export function createTranslationSuggester({
         .catch(() => '');
       if (!isLatest()) return;
 
-      const isUsable = fitsField(text);
-      setNotice(isUsable ? null : 'unavailable');
-      if (isUsable) onSuggestion({ madeFor: source, text });
+      isUnanswered = !fitsField(text);
+      setNotice(isUnanswered ? 'unavailable' : null);
       // The pack may have been removed since it was last seen.
-      else pack.forget();
+      if (isUnanswered) pack.forget();
+      else onSuggestion({ madeFor: source, text });
     },
   );
 
   return {
     sourceChanged(source: string) {
-      waitsForPack = false;
+      isUnanswered = false;
       if (notice === 'unavailable') setNotice(null);
       if (fitsField(source)) request.schedule(source);
       else request.cancel();

@@ -17,6 +17,7 @@ export type DraftEvent =
   /** Empty text means that there is no reading to suggest. */
   | { type: 'readingArrived'; suggestion: Suggestion };
 
+/** Returns `draft` itself when a field reports the text that it already held. */
 export function nextDraft(draft: Draft, event: DraftEvent): Draft {
   const next = applyEvent(draft, event);
   return textToRead(next) === textToRead(draft)
@@ -25,17 +26,21 @@ export function nextDraft(draft: Draft, event: DraftEvent): Draft {
 }
 
 function applyEvent(draft: Draft, event: DraftEvent): Draft {
-  const { translation, reading, translationOffer, readingOffer } = draft;
+  const { sourceText, translation, reading, translationOffer, readingOffer } =
+    draft;
   switch (event.type) {
     case 'sourceTyped':
-      return withSource(draft, event.text);
+      return event.text === sourceText.typed
+        ? draft
+        : withSource(draft, event.text);
     case 'translationTyped':
-      return {
-        ...draft,
-        translation: typedTranslation(translation, event.text),
-      };
+      return event.text === translation.typed
+        ? draft
+        : { ...draft, translation: typedTranslation(translation, event.text) };
     case 'readingTyped':
-      return { ...draft, reading: typedReading(reading, event.text) };
+      return event.text === reading.typed
+        ? draft
+        : { ...draft, reading: typedReading(reading, event.text) };
     case 'translationUsed':
       return translationOffer
         ? { ...draft, translation: takenTranslation(translationOffer) }
