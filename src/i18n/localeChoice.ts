@@ -18,7 +18,7 @@ function languageOf(deviceTag: string): string {
 
 export function interfaceLocaleFor(deviceTag: string): Locale {
   const language = languageOf(deviceTag);
-  return language in LOCALES ? (language as Locale) : 'en';
+  return Object.hasOwn(LOCALES, language) ? (language as Locale) : 'en';
 }
 
 /** The first language that Choose pair starts with. */

@@ -1,6 +1,10 @@
 import { Stack } from 'expo-router';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+} from 'react-native-reanimated';
 
 import { palette } from '@/theme/palette';
 
@@ -8,6 +12,9 @@ import { InterfaceLanguage } from './InterfaceLanguage';
 import { ScreenFailure } from './ScreenFailure';
 import { StartGate } from './StartGate';
 import { ToastHost } from './ToastHost';
+
+// The drag library passes dependency lists, which draws a warning for each row.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 export const unstable_settings = {
   // Collections lies behind whatever screen a launch or a link opens.

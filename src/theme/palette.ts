@@ -9,5 +9,6 @@ export const palette = {
   // Dark enough for text on a card, which the usual #DC2626 is not.
   danger: '#B91C1C',
   success: '#166534',
+  clear: 'transparent',
   scrim: 'rgba(10, 18, 40, 0.44)',
 } as const;

@@ -1,14 +1,21 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const READING_FONT = 'NotoSans-Readings';
+
+// For letters that the font lacks, a browser would otherwise use a serif.
+const fontFamily =
+  Platform.OS === 'web' ? `${READING_FONT}, sans-serif` : READING_FONT;
+
+/** A title bar doesn't scroll, so its text grows only as the system's own bars do. */
+export const MAX_BAR_TEXT_SCALE = 1.2;
 
 const VARIANTS = {
   translation: { fontSize: 20, fontWeight: '600' },
   title: { fontSize: 18, fontWeight: '700' },
   strong: { fontSize: 16, fontWeight: '600' },
   body: { fontSize: 16 },
-  reading: { fontSize: 14, fontFamily: READING_FONT },
-  typedReading: { fontSize: 16, fontFamily: READING_FONT },
+  reading: { fontSize: 14, fontFamily },
+  typedReading: { fontSize: 16, fontFamily },
   link: { fontSize: 14, fontWeight: '600' },
   detail: { fontSize: 14 },
   caption: { fontSize: 12, fontWeight: '600' },

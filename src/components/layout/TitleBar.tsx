@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMessages } from '@/i18n/useMessages';
 import { size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
+import { MAX_BAR_TEXT_SCALE } from '@/theme/textStyles';
 
 import { GlyphButton } from '../ui/GlyphButton';
 import { useChevrons } from '../ui/useChevrons';
@@ -62,8 +63,7 @@ export function TitleBar(props: TitleBarProps) {
         aria-label={spokenTitle}
         variant="title"
         color={ink}
-        // The bar doesn't scroll, so it must leave room for the page.
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
         style={[styles.title, tone === 'home' && styles.centred]}
       >
         {title}

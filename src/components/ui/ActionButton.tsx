@@ -20,6 +20,7 @@ interface ActionButtonProps extends TappableProps {
   icon?: LucideIcon;
   /** Covers the label with a spinner, so the button keeps its size. */
   busy?: boolean;
+  maxTextScale?: number;
 }
 
 export function ActionButton({
@@ -27,6 +28,7 @@ export function ActionButton({
   kind = 'main',
   icon: Icon,
   busy = false,
+  maxTextScale,
   style,
   ...props
 }: ActionButtonProps) {
@@ -41,6 +43,7 @@ export function ActionButton({
       <Wording
         variant="strong"
         color={ink}
+        maxFontSizeMultiplier={maxTextScale}
         style={[styles.label, busy && styles.covered]}
       >
         {label}

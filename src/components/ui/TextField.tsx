@@ -91,18 +91,20 @@ const styles = StyleSheet.create({
   text: {
     maxHeight: MAX_HEIGHT,
     paddingHorizontal: space.m,
-    // A margin, so that scrolled text stops short of the label.
-    marginVertical: space.s,
+    // Unlike padding, a border stops scrolled text short of the label.
+    borderTopWidth: space.s,
+    borderColor: palette.clear,
     // iOS ignores the vertical shorthand on a multiline field.
     paddingTop: space.xs,
-    paddingBottom: space.xs,
+    paddingBottom: space.m,
   },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'flex-end',
     alignItems: 'flex-start',
-    gap: space.s,
+    columnGap: space.s,
     marginTop: space.xs,
   },
-  error: { flex: 1 },
+  error: { flexGrow: 1, flexBasis: '72%' },
 });

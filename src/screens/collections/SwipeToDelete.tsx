@@ -50,6 +50,8 @@ function renderBin() {
 const styles = StyleSheet.create({
   bin: {
     justifyContent: 'center',
+    // Or its red shows around the card's corners.
+    margin: 1,
     paddingHorizontal: space.xl,
     borderRadius: corner.card,
     backgroundColor: palette.danger,

@@ -10,6 +10,7 @@ import { useMessages } from '@/i18n/useMessages';
 import { canSave } from '@/phrasebook/draft/draft';
 import { size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
+import { MAX_BAR_TEXT_SCALE } from '@/theme/textStyles';
 
 import { DeletePhrase } from './DeletePhrase';
 import { DraftFields } from './DraftFields';
@@ -40,6 +41,7 @@ export function PhraseForm({ subject }: { subject: EditorSubject }) {
           label={t('save')}
           disabled={!canSave(draft)}
           busy={phase === 'catchingUp'}
+          maxTextScale={MAX_BAR_TEXT_SCALE}
           style={styles.save}
           onPress={editor.save}
         />

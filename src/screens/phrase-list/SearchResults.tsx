@@ -49,28 +49,30 @@ export function SearchResults({ store, rows, padding }: SearchResultsProps) {
   );
 
   return (
-    <>
-      <Notice text={t('reorderOffInSearch')} style={styles.hint} />
-      {matches.length > 0 ? (
-        <FlatList
-          ref={list}
-          data={matches}
-          keyExtractor={positionKey}
-          renderItem={renderRow}
-          initialNumToRender={7}
-          windowSize={3}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={padding}
-        />
-      ) : status === 'complete' ? (
-        <BlankSlate text={t('noMatches')} />
-      ) : (
-        <Waiting />
-      )}
-    </>
+    <FlatList
+      ref={list}
+      data={matches}
+      keyExtractor={positionKey}
+      renderItem={renderRow}
+      ListHeaderComponent={
+        <Notice text={t('reorderOffInSearch')} style={styles.hint} />
+      }
+      ListEmptyComponent={
+        status === 'complete' ? (
+          <BlankSlate text={t('noMatches')} />
+        ) : (
+          <Waiting />
+        )
+      }
+      initialNumToRender={7}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, padding]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   hint: { marginHorizontal: space.l, marginVertical: space.xs },
 });

@@ -38,7 +38,12 @@ export function SpeechRate() {
         />
         <View aria-hidden style={styles.ends}>
           {(['slower', 'faster'] as const).map(end => (
-            <Wording key={end} variant="detail" color={palette.quietInk}>
+            <Wording
+              key={end}
+              variant="detail"
+              color={palette.quietInk}
+              style={styles.end}
+            >
               {t(end)}
             </Wording>
           ))}
@@ -54,9 +59,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingBottom: space.m,
   },
+  end: { flexShrink: 1 },
   ends: {
+    gap: space.s,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
 });
