@@ -1,0 +1,144 @@
+import { screen } from '@testing-library/react-native';
+
+import { failStatement, statementsOf } from '@/test/databaseFile';
+import {
+  alerts,
+  button,
+  field,
+  launchApp,
+  listed,
+  screenReaderAction,
+  tap,
+  type,
+  wait,
+} from '@/test/launchApp';
+import { CHINA, numbered, SPAIN } from '@/test/samples';
+
+const SEARCH = 'Search phrases';
+
+describe('search', () => {
+  test('7. Search by reading', async () => {
+    await launchApp({ collections: [CHINA] });
+    await type(SEARCH, 'nihao');
+    expect(listed()).toEqual(['Hello']);
+    await type(SEARCH, 'nihaoma');
+    expect(alerts()).toContain('No matches');
+    await tap('Clear search');
+    expect(listed()).toHaveLength(CHINA.phrases.length);
+  });
+
+  test('finds a phrase far past the first page', async () => {
+    await launchApp({ collections: [numbered(600)] });
+    await type(SEARCH, 'frase 599');
+    expect(listed()).toEqual(['Phrase 599']);
+  });
+
+  test('survives an edit, which reloads nothing, and ends with a new phrase', async () => {
+    const app = await launchApp({ collections: [SPAIN] });
+    await type(SEARCH, 'the b');
+    expect(listed()).toEqual(['The bill, please', 'Where is the beach?']);
+    await tap('The bill, please');
+    await type(/^Phrase · /, 'The check, please');
+    const statements = await statementsOf(app.sqlite, () => tap('Save'));
+    expect(statements.filter(sql => /^\s*SELECT/.test(sql))).toEqual([]);
+    expect(listed()).toEqual(['Where is the beach?']);
+
+    await tap('Add phrase');
+    await type(/^Phrase · /, 'Water');
+    await type(/^Translation · /, 'Agua');
+    await tap('Save');
+    expect(field(SEARCH)).toHaveDisplayValue('');
+    expect(listed().at(-1)).toBe('Water');
+  });
+
+  test('is cleared on leaving the collection', async () => {
+    await launchApp({ collections: [SPAIN] });
+    await type(SEARCH, 'beach');
+    await tap('Back');
+    await tap('English to Spanish, 5 phrases');
+    expect(listed()).toHaveLength(5);
+  });
+});
+
+describe('order', () => {
+  const handle = number => button(`Reorder: Phrase ${number}`);
+
+  test('screen readers move rows, and the order survives a relaunch', async () => {
+    const app = await launchApp({ collections: [numbered(3)] });
+    await screenReaderAction(handle(3), 'moveUp');
+    await screenReaderAction(handle(3), 'moveUp');
+    await screenReaderAction(handle(3), 'moveUp');
+    await screenReaderAction(handle(1), 'moveDown');
+    await app.relaunch();
+    expect(listed()).toEqual(['Phrase 3', 'Phrase 2', 'Phrase 1']);
+  });
+
+  test('a failed move is taken back and reported', async () => {
+    const app = await launchApp({ collections: [numbered(3)] });
+    failStatement(app.sqlite, 0, { matching: /COMMIT/ });
+    await screenReaderAction(handle(3), 'moveUp');
+    expect(listed()).toEqual(['Phrase 1', 'Phrase 2', 'Phrase 3']);
+    expect(alerts()).toEqual(["Couldn't save. Try again"]);
+  });
+
+  test('a search turns moving off and says why', async () => {
+    await launchApp({ collections: [numbered(3)] });
+    await type(SEARCH, 'phrase');
+    expect(handle(2)).toBeDisabled();
+    expect(handle(2).props.accessibilityActions).toBeUndefined();
+    expect(alerts()).toEqual(['Clear the search to reorder phrases']);
+  });
+});
+
+describe('speech', () => {
+  const launch = () => launchApp({ collections: [SPAIN], voices: ['es-ES'] });
+  const playing = () =>
+    screen.queryAllByRole('button', { name: /^Stop playing/ });
+
+  test('plays the translation, switches, and stops at a second tap', async () => {
+    const { narrator } = await launch();
+    await tap('Play: Thank you');
+    await tap('Play: Good morning');
+    expect(narrator.spoken).toEqual([
+      { text: 'Gracias', rate: 0.5, language: 'es-ES' },
+      { text: 'Buenos días', rate: 0.5, language: 'es-ES' },
+    ]);
+    expect(playing()).toHaveLength(1);
+    await tap('Stop playing: Good morning');
+    expect(playing()).toEqual([]);
+    expect(alerts()).toEqual([]);
+  });
+
+  test.each([
+    ['the list', () => tap('Settings')],
+    ['the app', app => app.moveAppTo('background')],
+  ])('stops on leaving %s', async (_, leave) => {
+    const app = await launch();
+    await tap('Play: Thank you');
+    const { stops } = app.narrator;
+    await leave(app);
+    expect(app.narrator.stops).toBe(stops + 1);
+  });
+
+  test('9. No voice installed', async () => {
+    await launchApp({ collections: [SPAIN] });
+    await tap('Play: Thank you');
+    await wait(4000);
+    expect(alerts()).toEqual(['No voice installed for Spanish']);
+    await tap('Check voices', 'link');
+    expect(
+      screen.getByRole('heading', { name: 'Check voices' }),
+    ).toBeOnTheScreen();
+    expect(button('Open system settings')).toBeOnTheScreen();
+  });
+});
+
+test('a failed read offers Retry and never looks empty', async () => {
+  const app = await launchApp({ collections: [SPAIN, CHINA] });
+  await tap('Back');
+  failStatement(app.sqlite, 0, { matching: /source_text AS/ });
+  await tap(/Chinese/);
+  expect(alerts()).toEqual(["Couldn't load your phrases"]);
+  await tap('Retry');
+  expect(listed()).toHaveLength(CHINA.phrases.length);
+});

@@ -1,0 +1,106 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
+import { renderRouter } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+
+import { device } from '@/startup/device';
+
+import { scratchPaths, select } from './databaseFile';
+import { createSqliteDevice } from './nodeSqlite';
+import { seed } from './seed';
+import { createNarratorStandIn } from './standIns/narrator';
+import { createTranslatorStandIn } from './standIns/translator';
+import { createTransliteratorStandIn } from './standIns/transliterator';
+
+const newPath = scratchPaths();
+
+// React recovers from many faults, and says so only here.
+beforeEach(() => jest.spyOn(console, 'error'));
+afterEach(() => {
+  const { calls } = console.error.mock;
+  console.error.mockRestore();
+  if (calls.length > 0) throw new Error(`Logged an error: ${calls[0]}`);
+});
+
+export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Starts the real screens over real SQLite and stand-ins for the rest of the device. */
+export async function launchApp({
+  collections = [],
+  pairs = {},
+  voices = [],
+  locale = 'en-US',
+  url = '/',
+  beforeLaunch = () => {},
+} = {}) {
+  const sqlite = createSqliteDevice(newPath());
+  const storage = await seed(sqlite, collections);
+  beforeLaunch(sqlite);
+  await storage.close();
+
+  const standIns = {
+    translator: createTranslatorStandIn(pairs),
+    transliterator: createTransliteratorStandIn(),
+    narrator: createNarratorStandIn(voices),
+  };
+  Object.assign(device, sqlite, standIns);
+  getLocales.mockReturnValue([{ languageTag: locale }]);
+  const appStateListeners = new Set();
+  AppState.addEventListener.mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+
+  async function start() {
+    await renderRouter('./src/routes', { initialUrl: url });
+    await wait();
+  }
+  await start();
+
+  return {
+    ...standIns,
+    sqlite,
+    stored: sql => select(sqlite.file(), sql),
+    moveAppTo: state =>
+      act(async () => appStateListeners.forEach(listener => listener(state))),
+    async relaunch() {
+      await screen.unmount();
+      await wait();
+      await start();
+    },
+  };
+}
+
+export const button = name => screen.getByRole('button', { name });
+export const field = label => screen.getByLabelText(label);
+export const alerts = () =>
+  screen.queryAllByRole('alert').map(alert => alert.props.children);
+
+export async function tap(name, role = 'button') {
+  await userEvent.press(screen.getByRole(role, { name }));
+  await wait();
+}
+
+export async function type(label, text) {
+  await fireEvent.changeText(field(label), text);
+  await wait();
+}
+
+export async function screenReaderAction(element, actionName) {
+  await fireEvent(element, 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+  await wait();
+}
+
+/** The source text of each row on screen, in order. */
+export const listed = () =>
+  screen
+    .queryAllByHintText('Edits this phrase')
+    .filter(({ type }) => type === 'Text')
+    .map(text => text.props.children);

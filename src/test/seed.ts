@@ -1,0 +1,35 @@
+import { openStorage, type StorageDevice } from '@/db/openStorage';
+import type { LangCode } from '@/phrasebook/languages';
+
+export interface SeededCollection {
+  pair: [LangCode, LangCode];
+  phrases: readonly (readonly [string, string, (string | null)?])[];
+}
+
+/** Fills a device through the app's storage code. The first collection opens. */
+export async function seed(
+  device: StorageDevice,
+  collections: SeededCollection[],
+) {
+  const storage = await openStorage(device);
+  if (typeof storage === 'string') throw new Error(storage);
+
+  for (const [index, { pair, phrases }] of collections.entries()) {
+    const [firstLang, secondLang] = pair;
+    const id = await storage.collections.findOrCreate({
+      firstLang,
+      secondLang,
+    });
+    if (index === 0) await storage.settings.setLastCollection(id);
+    for (const [sourceText, translation, romanization = null] of phrases) {
+      await storage.phrases.add(id, {
+        sourceText,
+        translation,
+        romanization,
+        translationOrigin: 'manual',
+        romanizationOrigin: romanization === null ? 'none' : 'suggested',
+      });
+    }
+  }
+  return storage;
+}
