@@ -1,7 +1,8 @@
+import { CHINA, SPAIN } from '@/test/samples';
+
 import { replaceTranslator, replaceVoices } from './support/browserStandIns';
 import { launchWith, queryStored } from './support/phrasebookFile';
 import { dragOnto, press } from './support/pointer';
-import { CHINA, SPAIN } from './support/samples';
 import {
   addPhrase,
   createPair,

@@ -1,6 +1,7 @@
+import { numbered } from '@/test/samples';
+
 import { launchWith, queryStored } from './support/phrasebookFile';
 import { dragOnto, lift, press } from './support/pointer';
-import { numbered } from './support/samples';
 import { addPhrase, boxOf, rowOf, save, shown, sources } from './support/steps';
 import { expect, test } from './support/test';
 
