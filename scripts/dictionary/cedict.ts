@@ -6,6 +6,8 @@ export interface DictEntry {
   /** One syllable for each character. */
   pinyin: string[];
   isName: boolean;
+  /** Whether it names a measure word, as only nouns do. */
+  isCounted: boolean;
   senses: string[];
 }
 
@@ -39,6 +41,7 @@ export function parseCedict(source: string): DictEntry[] {
           ...spellings,
           pinyin: syllables.map(withToneMark),
           isName: /^[A-Z]/.test(part),
+          isCounted: senses.includes('CL:'),
           senses: senses.split('/').filter(sense => !sense.startsWith('CL:')),
         };
       });

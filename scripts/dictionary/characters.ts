@@ -1,5 +1,5 @@
 import type { DictEntry } from './cedict';
-import { CHARACTER_READINGS, KEPT_TRADITIONAL } from './corrections';
+import { CHARACTER_READINGS, MISCONVERTED_FORMS } from './corrections';
 import { byLikelihood } from './senses';
 import type { UnihanCharacter } from './unihan';
 
@@ -27,18 +27,20 @@ export function chooseCharacterReadings(
     const inCedict = listed.get(character) ?? [];
     const inUnihan = unihan.get(character)?.readings ?? [];
     const reading =
-      CHARACTER_READINGS[character] ??
       inUnihan.find(candidate => inCedict.includes(candidate)) ??
       inCedict[0] ??
       inUnihan[0];
     if (reading) chosen.set(character, reading);
+  }
+  for (const [forms, [reading = '']] of CHARACTER_READINGS) {
+    for (const character of forms) chosen.set(character, reading);
   }
   return chosen;
 }
 
 /**
  * Pairs each traditional character with its simplified form, unless that would
- * lose its reading: 隻 is always zhī, while 只 is mostly zhǐ.
+ * lose its reading: 乾 is gān, while 干 is mostly gàn.
  */
 export function chooseSharedForms(
   entries: DictEntry[],
@@ -60,10 +62,10 @@ export function chooseSharedForms(
       ([, a], [, b]) => b.length - a.length,
     );
     if (
-      form &&
+      form?.length === character.length &&
       form !== character &&
-      readings.get(form) === readings.get(character) &&
-      !KEPT_TRADITIONAL.includes(character)
+      (readings.get(form) === readings.get(character) ||
+        MISCONVERTED_FORMS.includes(character))
     ) {
       forms.set(character, form);
     }

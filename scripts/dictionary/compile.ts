@@ -1,46 +1,50 @@
 import {
+  HIGHEST_RARITY,
   MARK,
   type PackedDictionary,
 } from '@/romanization/pinyin/packedDictionary';
 
 import type { DictEntry } from './cedict';
 import { chooseCharacterReadings, chooseSharedForms } from './characters';
-import { NOT_WORDS, WORD_READINGS } from './corrections';
-import { byLikelihood, isEveryday, isVerb } from './senses';
+import { BOUND_CHARACTERS, FREE_CHARACTERS } from './corrections';
+import { chooseHeadwords, type Headword } from './headwords';
 import type { UnihanCharacter } from './unihan';
 
-const byKey = ([a]: [string, unknown], [b]: [string, unknown]) =>
-  a < b ? -1 : 1;
+const TONE_MARK = /[^a-zü]/;
 
-/** From 0 for 的 and 我 to 9 for a character that the corpus lacks. */
-function rarity(uses: number): number {
-  return Math.max(0, 9 - Math.floor(Math.log(1 + uses) / Math.log(3)));
+const sorted = <Value>(map: Map<string, Value>) =>
+  [...map].sort(([a], [b]) => (a < b ? -1 : 1));
+
+/** How unlikely a character is to stand alone: one step for a third of the uses. */
+function characterRarity(character: string, uses = 0): number {
+  if (FREE_CHARACTERS.includes(character)) return 0;
+  if (BOUND_CHARACTERS.includes(character)) return HIGHEST_RARITY;
+  const steps = Math.floor(Math.log(1 + uses) / Math.log(3));
+  return Math.max(2, HIGHEST_RARITY - steps);
 }
 
-/** The likeliest entry of each headword, spelled in the shared forms. */
-function chooseEntries(
-  entries: DictEntry[],
-  respell: (word: string) => string,
-): Map<string, DictEntry> {
-  const chosen = new Map<string, DictEntry>();
-  for (const entry of [...entries].sort(byLikelihood)) {
-    if (NOT_WORDS.includes(entry.simplified)) continue;
-    const pinyin = WORD_READINGS[entry.simplified]?.split(' ') ?? entry.pinyin;
-    for (const word of [entry.simplified, entry.traditional].map(respell)) {
-      if (!chosen.has(word)) chosen.set(word, { ...entry, pinyin });
-    }
-  }
-  for (const [word, reading] of Object.entries(WORD_READINGS)) {
-    if (chosen.has(word)) continue;
-    chosen.set(word, {
-      traditional: word,
-      simplified: word,
-      pinyin: reading.split(' '),
-      isName: false,
-      senses: [''],
-    });
-  }
-  return chosen;
+/** Of two words that overlap, the one that changes no tone is safer. */
+function wordRarity({ isRare }: Headword, unusual: string[]): number {
+  return (
+    (isRare ? 2 : 0) +
+    (unusual.some(syllable => TONE_MARK.test(syllable)) ? 1 : 0)
+  );
+}
+
+function packDetails(
+  rarity: number,
+  headword: Headword | undefined,
+  syllables: string[],
+): string {
+  const marks = [
+    rarity,
+    headword?.isVerb && MARK.verb,
+    headword?.isNoun && MARK.noun,
+  ]
+    .filter(Boolean)
+    .join('');
+  const needed = syllables.slice(0, syllables.findLastIndex(Boolean) + 1);
+  return [marks, ...needed].join(MARK.part);
 }
 
 export function compileDictionary(
@@ -49,45 +53,52 @@ export function compileDictionary(
 ): PackedDictionary {
   const readings = chooseCharacterReadings(entries, unihan);
   const sharedForms = chooseSharedForms(entries, readings);
-  const headwords = chooseEntries(entries, word =>
-    [...word]
-      .map(character => sharedForms.get(character) ?? character)
-      .join(''),
-  );
 
-  const words: Record<string, string> = {};
-  for (const [word, entry] of [...headwords].sort(byKey)) {
+  const lines = new Map<string, string>();
+  for (const [word, headword] of sorted(
+    chooseHeadwords(entries, sharedForms),
+  )) {
     const [first = '', ...rest] = word;
-    const verb = isVerb(entry) ? MARK.verb : '';
-    words[first] ??=
-      rarity(unihan.get(first)?.uses ?? 0) +
-      (rest.length === 0 ? verb : '') +
-      readings.get(first);
-    if (rest.length === 0) continue;
-    const unusual = [first, ...rest].map((character, index) =>
-      entry.pinyin[index] === readings.get(character)
-        ? ''
-        : entry.pinyin[index],
-    );
-    words[first] +=
-      MARK.word +
-      rest.join('') +
-      (isEveryday(entry) ? '' : MARK.rare) +
-      verb +
-      (unusual.some(Boolean)
-        ? MARK.syllable + unusual.join(MARK.syllable).replace(/,+$/, '')
-        : '');
+    // A character sorts before the words that it begins.
+    let line =
+      lines.get(first) ??
+      first +
+        packDetails(
+          characterRarity(first, unihan.get(first)?.uses),
+          rest.length === 0 ? headword : undefined,
+          [readings.get(first) ?? ''],
+        );
+    if (rest.length > 0) {
+      const unusual = Array.from(word, (character, index) => {
+        const syllable = headword.pinyin[index] ?? '';
+        return syllable === readings.get(character) ? '' : syllable;
+      });
+      const details = packDetails(
+        wordRarity(headword, unusual),
+        headword,
+        unusual,
+      );
+      line += MARK.field + rest.join('') + details;
+    }
+    lines.set(first, line);
   }
 
-  const otherCharacters: Record<string, string> = {};
-  for (const [character, reading] of [...readings].sort(byKey)) {
-    if (character in words || sharedForms.has(character)) continue;
-    otherCharacters[reading] = (otherCharacters[reading] ?? '') + character;
-  }
-
+  const others = sorted(readings).filter(
+    ([character]) => !lines.has(character) && !sharedForms.has(character),
+  );
   return {
-    sharedForms: Object.fromEntries([...sharedForms].sort(byKey)),
-    words,
-    otherCharacters,
+    sharedForms: sorted(sharedForms)
+      .map(pair => MARK.field + pair.join(MARK.part))
+      .join(''),
+    words: [...lines.values()],
+    otherCharacters: sorted(Map.groupBy(others, ([, reading]) => reading))
+      .map(
+        ([reading, group]) =>
+          MARK.field +
+          reading +
+          MARK.part +
+          group.map(([character]) => character).join(''),
+      )
+      .join(''),
   };
 }

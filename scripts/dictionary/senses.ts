@@ -2,6 +2,7 @@ import type { DictEntry } from './cedict';
 
 const UNUSUAL_SENSE =
   /^(\((literary|archaic|old|classical|dialect|cantonese|onom|buddhism|tcm|[a-z ]*slang)|(\S+ )?variant of|see |used in|surname |abbr\. )|\((literary|archaic|old|dialect)\)$/i;
+const SMALL_PLACE = /county|district|township|village/i;
 
 function everydaySenses(entry: DictEntry): string[] {
   return entry.isName
@@ -9,8 +10,13 @@ function everydaySenses(entry: DictEntry): string[] {
     : entry.senses.filter(sense => !UNUSUAL_SENSE.test(sense));
 }
 
-export function isEveryday(entry: DictEntry): boolean {
-  return everydaySenses(entry).length > 0;
+/** A name such as 中文 or 上海 is an everyday word, and that of a county is not. */
+export function isRare(entry: DictEntry): boolean {
+  return entry.isName
+    ? entry.senses.every(
+        sense => UNUSUAL_SENSE.test(sense) || SMALL_PLACE.test(sense),
+      )
+    : everydaySenses(entry).length === 0;
 }
 
 /** CC-CEDICT names no parts of speech, but glosses verbs with "to". */

@@ -1,17 +1,22 @@
-/** The shape of assets/pinyin/dictionary.json. */
+/**
+ * The shape of assets/pinyin/dictionary.json. It is a few long strings because
+ * they load several times faster than objects with the same content.
+ */
 export interface PackedDictionary {
-  /** Traditional characters, and the simplified ones they are filed under. */
-  sharedForms: Record<string, string>;
+  /** Each traditional character, then the form it is filed under: ` 們,们 個,个`. */
+  sharedForms: string;
   /**
-   * One string for each first character: its rarity from 0 to 9, its marks and
-   * its reading, then the rest of each word it begins, in sorted order. A word
-   * spells out only the syllables that differ from its characters' own.
-   * `"银": "5yín 子,,zi 行,,háng"` holds 银 yín, 银子 yín zi and 银行 yín háng.
+   * Sorted lines, one for each first character: the character, then the rest of
+   * each word that it begins. After each come its details: a rarity digit unless
+   * 0, a mark for a verb or a noun, and its syllables. A word spells out only
+   * those that differ from its characters' own, so `银5,yín 牌 行1#,,háng` holds
+   * 银 yín, 银牌 yín pái and the noun 银行 yín háng.
    */
-  words: Record<string, string>;
-  /** Characters that begin no headword, by reading. */
-  otherCharacters: Record<string, string>;
+  words: string[];
+  /** Characters that begin no headword, after their reading: ` qiū,㐀 tiàn,㐁`. */
+  otherCharacters: string;
 }
 
-/** In the order in which they follow a word's characters. */
-export const MARK = { rare: '?', verb: '!', syllable: ',', word: ' ' } as const;
+export const MARK = { field: ' ', verb: '!', noun: '#', part: ',' } as const;
+
+export const HIGHEST_RARITY = 9;

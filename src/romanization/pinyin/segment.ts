@@ -1,37 +1,63 @@
-import type { Dictionary, Word } from './Dictionary';
+import type { Character, Dictionary, Prefix } from './Dictionary';
+import type { Word } from './Word';
 
 /** Outweighs rarity, so that a longer match always beats its own parts. */
 const COST_OF_A_WORD = 20;
 
+/** The best split of the text from one character onwards. */
 interface Split {
+  character: Character;
+  /** The same from the next character. */
+  next: Split | undefined;
   word: Word;
-  rest: Split | undefined;
+  afterWord: Split | undefined;
   cost: number;
 }
 
-/**
- * Longest match over a run of Han characters. Where two matches overlap, as
- * 人参 and 参加 do in 有人参加, it takes the split with the fewest words, and
- * then the one with the commonest.
- */
-export function segment(run: string, dictionary: Dictionary): Word[] {
-  const bestFrom = new Array<Split | undefined>(run.length + 1);
-  let start = run.length;
-  for (const character of [...run].reverse()) {
-    start -= character.length;
-    const candidates = dictionary.wordsAt(run, start, character);
-    let best: Split | undefined;
-    for (const word of [dictionary.character(character), ...candidates]) {
-      const rest = bestFrom[start + word.text.length];
-      const cost = COST_OF_A_WORD + word.rarity + (rest?.cost ?? 0);
-      if (!best || cost <= best.cost) best = { word, rest, cost };
-    }
-    bestFrom[start] = best;
-  }
+const costOf = (word: Word, rest: Split | undefined) =>
+  COST_OF_A_WORD + word.rarity + (rest?.cost ?? 0);
 
-  const words: Word[] = [];
-  for (let split = bestFrom[0]; split; split = split.rest) {
-    words.push(split.word);
+function charactersOf(text: string, dictionary: Dictionary): Character[] {
+  const characters: Character[] = [];
+  for (let at = 0; at < text.length;) {
+    const character = dictionary.character(text.codePointAt(at) ?? 0);
+    characters.push(character);
+    at += character.text.length;
   }
+  return characters;
+}
+
+function bestSplit(
+  character: Character,
+  next: Split | undefined,
+  dictionary: Dictionary,
+): Split {
+  let word = character.word;
+  let afterWord = next;
+  let cost = costOf(word, next);
+  let prefix: Prefix | undefined = character;
+  for (let last = next; last; last = last.next) {
+    prefix = dictionary.extend(prefix, last.character);
+    if (!prefix) break;
+    if (prefix.word && costOf(prefix.word, last.next) <= cost) {
+      word = prefix.word;
+      afterWord = last.next;
+      cost = costOf(word, afterWord);
+    }
+  }
+  return { character, next, word, afterWord, cost };
+}
+
+/**
+ * Longest match. Where two matches overlap, as 人参 and 参加 do in 三人参加, it
+ * takes the split with the fewest words, and then the one with the commonest.
+ */
+export function segment(text: string, dictionary: Dictionary): Word[] {
+  let split = charactersOf(text, dictionary).reduceRight<Split | undefined>(
+    (next, character) => bestSplit(character, next, dictionary),
+    undefined,
+  );
+  const words: Word[] = [];
+  for (; split; split = split.afterWord) words.push(split.word);
   return words;
 }

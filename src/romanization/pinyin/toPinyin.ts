@@ -1,22 +1,21 @@
 import type { ChineseLang } from '@/phrasebook/languages';
 
 import { Dictionary } from './Dictionary';
+import { IDEOGRAPH, tidyHan } from './hanText';
+import { layOut } from './layOut';
 import { loadDictionary } from './loadDictionary';
+import { readInContext } from './readInContext';
 import { segment } from './segment';
 
-let loaded: Dictionary | undefined;
+let dictionary: Dictionary | undefined;
 
-/** Throws if the dictionary cannot be loaded; the next call tries again. */
+/**
+ * Loads the dictionary at the first text with Han characters. Throws if that
+ * fails, and the next call tries again.
+ */
 export function toPinyin(text: string, lang: ChineseLang): string {
-  return text
-    .replace(/\p{Script=Han}+/gu, run => {
-      const dictionary = (loaded ??= new Dictionary(loadDictionary()));
-      const spelled = [...run].map(c => dictionary.sharedForm(c)).join('');
-      const syllables = segment(spelled, dictionary).flatMap(word =>
-        word.syllables.length > 0 ? word.syllables : word.text,
-      );
-      return `\0${syllables.join(' ').replace(/ r\b(?!\p{L})/gu, 'r')}\0`;
-    })
-    .replace(/(?<=[\p{L}\p{N}])\0(?=[\p{L}\p{N}])/gu, ' ')
-    .replaceAll('\0', '');
+  const written = tidyHan(text);
+  if (!IDEOGRAPH.test(written)) return text;
+  dictionary ??= new Dictionary(loadDictionary());
+  return layOut(readInContext(segment(written, dictionary), written, lang));
 }
