@@ -2,6 +2,5 @@ import type { PackedDictionary } from './packedDictionary';
 
 /** Not `import()`: the browser build is one bundle that has to work offline. */
 export function loadDictionary(): PackedDictionary {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
   return require('../../../assets/pinyin/dictionary.json');
 }

@@ -13,7 +13,6 @@ import {
   isNoVerb,
   isOneCharacter,
   isShortVerb,
-  isVerb,
   MODAL,
   MORE,
   NUMBER,

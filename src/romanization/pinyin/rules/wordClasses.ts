@@ -28,7 +28,6 @@ export const TIME =
   anyOf(`[今明后每][天年晚早] 现在 以后 然后 之前 以前 最后 时候 [早晚]上
   [上中下]午 周末 (?:周|星期)[一二三四五六日天] [这那下每]次 点钟?`);
 
-export const isVerb = (word: Word) => word.isVerb;
 export const isNoVerb = (word: Word) => !word.isVerb;
 export const isNoun = (word: Word) => word.isNoun;
 export const isOneCharacter = (word: Word) => word.text.length === 1;
