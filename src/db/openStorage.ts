@@ -18,6 +18,7 @@ export interface Storage {
   collections: ReturnType<typeof collectionsTable>;
   phrases: ReturnType<typeof phrasesTable>;
   settings: ReturnType<typeof settingsTable>;
+  checkFile(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -43,6 +44,7 @@ export async function openStorage(
     collections: collectionsTable(queue, newId),
     phrases: phrasesTable(queue, newId),
     settings: settingsTable(queue),
+    checkFile: queue.checkFile,
     close,
   };
 }

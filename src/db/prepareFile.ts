@@ -4,12 +4,14 @@ import type { WorkQueue } from './workQueue';
 
 export type FileFailure = 'unreadable' | 'newer' | 'unwritable';
 
-/** Brings a sound file up to date, and writes nothing to any other. */
+/** Brings the file up to date. One that is refused is not written to. */
 export async function prepareFile(
   sql: Connection,
   queue: WorkQueue,
 ): Promise<FileFailure | null> {
-  const version = await usableVersion(sql).catch(() => 'unreadable' as const);
+  const version = await usableVersion(sql, queue).catch(
+    () => 'unreadable' as const,
+  );
   if (typeof version === 'string') return version;
 
   try {
@@ -31,7 +33,10 @@ export async function prepareFile(
   }
 }
 
-async function usableVersion(sql: Connection): Promise<number | FileFailure> {
+async function usableVersion(
+  sql: Connection,
+  queue: WorkQueue,
+): Promise<number | FileFailure> {
   async function valueOf(query: string): Promise<unknown> {
     const [row = {}] = await sql.getAllAsync<object>(query, []);
     return Object.values(row)[0];
@@ -39,10 +44,8 @@ async function usableVersion(sql: Connection): Promise<number | FileFailure> {
 
   const version = Number(await valueOf('PRAGMA user_version'));
   if (version > UPGRADES.length) return 'newer';
-  // A damaged page can hide rows without an error, and writes spread the damage.
-  if ((await valueOf('PRAGMA quick_check(1)')) !== 'ok') return 'unreadable';
-  if (version > 0) return version;
-
-  const isNew = (await valueOf('SELECT count(*) FROM sqlite_schema')) === 0;
-  return isNew ? 0 : 'unreadable';
+  const hasTables = (await valueOf('SELECT count(*) FROM sqlite_schema')) !== 0;
+  if (version < 0 || hasTables !== version > 0) return 'unreadable';
+  if (version < UPGRADES.length) await queue.checkFile();
+  return version;
 }

@@ -5,11 +5,7 @@ import type { WorkQueue } from './workQueue';
 export function settingsTable(queue: WorkQueue) {
   const setColumn = (column: string, value: string | number) =>
     queue.write(async sql => {
-      // An unchanged value touches no page, so launching writes nothing.
-      await sql.runAsync(
-        `UPDATE settings SET ${column} = ? WHERE ${column} IS NOT ?`,
-        [value, value],
-      );
+      await sql.runAsync(`UPDATE settings SET ${column} = ?`, [value]);
     });
 
   return {

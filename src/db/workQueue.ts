@@ -6,6 +6,8 @@ export interface WorkQueue {
   read<T>(work: Work<T>): Promise<T>;
   /** Runs `work` in a transaction: all of it is stored, or none. */
   write<T>(work: Work<T>): Promise<T>;
+  /** Rejects if the file is damaged. It reads every page, so launch doesn't wait for it. */
+  checkFile(): Promise<void>;
 }
 
 /**
@@ -15,6 +17,7 @@ export interface WorkQueue {
 export function createWorkQueue(sql: Connection): WorkQueue {
   let lastJob: Promise<unknown> = Promise.resolve();
   let mayBeInTransaction = false;
+  let isKnownSound = false;
 
   // Also fails when SQLite has rolled back by itself, as it may on a full disk.
   const rollBack = () =>
@@ -33,7 +36,19 @@ export function createWorkQueue(sql: Connection): WorkQueue {
     return job;
   }
 
+  async function checkFile() {
+    if (isKnownSound) return;
+    const [result] = await sql.getAllAsync<{ quick_check: string }>(
+      'PRAGMA quick_check(1)',
+      [],
+    );
+    isKnownSound = result?.quick_check === 'ok';
+    if (!isKnownSound) throw new Error('The file is damaged');
+  }
+
   async function inTransaction<T>(work: Work<T>): Promise<T> {
+    // A write would spread the damage.
+    await checkFile();
     try {
       await sql.execAsync('BEGIN IMMEDIATE');
       const result = await work(sql);
@@ -45,5 +60,9 @@ export function createWorkQueue(sql: Connection): WorkQueue {
     }
   }
 
-  return { read: enqueue, write: work => enqueue(() => inTransaction(work)) };
+  return {
+    read: enqueue,
+    write: work => enqueue(() => inTransaction(work)),
+    checkFile: () => enqueue(checkFile),
+  };
 }

@@ -33,6 +33,31 @@ test('a failed open offers Retry and resets nothing', async () => {
   expect(listed()).toHaveLength(5);
 });
 
+test('a launch writes nothing, and checks the file only after reading the list', async () => {
+  const statements = [];
+  await launchApp({
+    collections: [SPAIN],
+    beforeLaunch: sqlite =>
+      (sqlite.beforeStatement = sql => statements.push(sql)),
+  });
+  expect(listed()).toHaveLength(5);
+  expect(statements).not.toContain('BEGIN IMMEDIATE');
+  expect(statements.at(-1)).toMatch(/quick_check/);
+});
+
+test('damage that no read meets is still reported', async () => {
+  await launchApp({
+    collections: [SPAIN],
+    beforeLaunch: sqlite =>
+      sqlite
+        .file()
+        .exec(
+          `PRAGMA ignore_check_constraints = ON; UPDATE phrases SET translation = ''`,
+        ),
+  });
+  expect(screen.getByText(/may be damaged/)).toBeOnTheScreen();
+});
+
 test('a file from a newer version is named as such', async () => {
   await launchApp({
     beforeLaunch: sqlite => sqlite.file().exec('PRAGMA user_version = 99'),

@@ -32,7 +32,12 @@ export function StartGate({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     const starting = startApp(device);
-    void starting.then(setOutcome);
+    void starting.then(async started => {
+      setOutcome(started);
+      if ('app' in started && (await started.isDamaged)) {
+        setOutcome({ failure: 'unreadable' });
+      }
+    });
     return () => {
       void starting.then(ended => ('app' in ended ? ended.close() : null));
     };

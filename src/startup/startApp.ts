@@ -20,7 +20,8 @@ export interface Device extends StorageDevice {
 }
 
 export type StartOutcome =
-  { app: RunningApp; close(): Promise<void> } | { failure: OpenFailure };
+  | { app: RunningApp; isDamaged: Promise<boolean>; close(): Promise<void> }
+  | { failure: OpenFailure };
 
 export async function startApp(device: Device): Promise<StartOutcome> {
   const storage = await openStorage(device);
@@ -32,7 +33,7 @@ export async function startApp(device: Device): Promise<StartOutcome> {
       lastCollectionId !== null || !(await storage.collections.isEmpty());
     const app: RunningApp = {
       launchTarget: launchTarget(hasCollections, lastCollectionId),
-      library: createLibrary(storage),
+      library: createLibrary(storage, lastCollectionId),
       speechRate: createSpeechRateStore(storage, speechRate),
       toasts: createToastStore(),
       speech: createSpeechPlayer(device.narrator),
@@ -40,10 +41,18 @@ export async function startApp(device: Device): Promise<StartOutcome> {
       transliterator: device.transliterator,
     };
     // Read while the first screens mount, so that the list opens with its rows.
-    if (lastCollectionId !== null) {
-      void app.library.storeOf(lastCollectionId).load();
-    }
-    return { app, close: storage.close };
+    const loading =
+      lastCollectionId === null
+        ? null
+        : app.library.storeOf(lastCollectionId).load();
+    // A damaged page can hide rows without an error, so look once they are shown.
+    const isDamaged = Promise.resolve(loading)
+      .then(storage.checkFile)
+      .then(
+        () => false,
+        () => storage.close().then(() => true),
+      );
+    return { app, isDamaged, close: storage.close };
   } catch {
     await storage.close();
     return { failure: 'unreadable' };

@@ -11,7 +11,7 @@ function watch(store, pick) {
 }
 
 describe('loading', () => {
-  test.each([0, 1, 29, 30, 31, 529, 530, 531, 1030, 1031])(
+  test.each([0, 1, 29, 30, 31, 279, 280, 281, 530, 531])(
     'reads all of %i phrases once',
     async count => {
       const book = await loadBook({ labels: labelled(count) });

@@ -8,7 +8,7 @@ import { type ListedPhrase, toListedPhrase } from './listedPhrase';
 
 // One screenful paints first. The rest follows in pages short enough to type over.
 const FIRST_PAGE = 30;
-const LATER_PAGE = 500;
+const LATER_PAGE = 250;
 
 type Rows = readonly ListedPhrase[];
 

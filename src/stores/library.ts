@@ -5,7 +5,7 @@ import { type CollectionStore, createCollectionStore } from './collectionStore';
 export type Library = ReturnType<typeof createLibrary>;
 
 /** All collections. Each has one store, so every screen sees the same phrases. */
-export function createLibrary(storage: Storage) {
+export function createLibrary(storage: Storage, lastId: string | null = null) {
   const stores = new Map<string, CollectionStore>();
 
   return {
@@ -18,7 +18,12 @@ export function createLibrary(storage: Storage) {
       return store;
     },
 
-    rememberAsLast: storage.settings.setLastCollection,
+    /** Skips the one already remembered, so that a launch writes nothing. */
+    async rememberAsLast(id: string) {
+      if (id === lastId) return;
+      await storage.settings.setLastCollection(id);
+      lastId = id;
+    },
 
     async remove(id: string) {
       await storage.collections.remove(id);
