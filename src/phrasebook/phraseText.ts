@@ -7,12 +7,14 @@ const FOREIGN_LINE_END = /\r\n?|\u0085/g;
 const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 
+/** Drops NUL and halves of surrogate pairs, which don't survive SQLite. */
+export function storable(text: string): string {
+  return text.replace(PAIR_OR_UNSTORABLE, '$1');
+}
+
 /** Typed or pasted text as it is stored. Text with nothing to see is empty. */
 export function cleanText(typed: string): string {
-  const text = typed
-    .replace(PAIR_OR_UNSTORABLE, '$1')
-    .replace(FOREIGN_LINE_END, '\n')
-    .trim();
+  const text = storable(typed).replace(FOREIGN_LINE_END, '\n').trim();
   return VISIBLE.test(text) ? text : '';
 }
 

@@ -1,3 +1,5 @@
+import { storable } from '@/phrasebook/phraseText';
+
 import { CHARACTER_FOLDS } from './characterFolds';
 import { HANGUL_KEYSTROKES } from './hangul';
 import { foldKana } from './kana';
@@ -6,11 +8,11 @@ import { foldKana } from './kana';
 const NEEDS_FULL_FOLD = /[^ -_a-~]/;
 
 /**
- * Invisible characters, controls that are not spaces, lone surrogates, and the
- * Arabic vowel forms that would decompose to a space and a mark.
+ * Invisible characters, controls that are not spaces, and the Arabic
+ * vowel forms that would decompose to a space and a mark.
  */
 const UNSEEN =
-  /[\p{Default_Ignorable_Code_Point}\0-\x08\x0e-\x1f\x7f-\x84\x86-\x9f\ud800-\udfff\ufc5e-\ufc63\ufe70-\ufe7f]/gu;
+  /[\p{Default_Ignorable_Code_Point}\0-\x08\x0e-\x1f\x7f-\x84\x86-\x9f\ufc5e-\ufc63\ufe70-\ufe7f]/gu;
 
 /** Decomposed pairs whose mark is no accent. A spacing mark gains a space. */
 const MARKED_PAIRS = new Map([
@@ -36,7 +38,7 @@ const FOLDABLE = new RegExp(`[${[...FOLDS.keys()].join('')}]`, 'g');
 const ODD_SPACING = /[\s\x85]{2,}|[^\S ]|\x85/g;
 
 function foldCharacters(text: string): string {
-  const letters = text
+  const letters = storable(text)
     .replace(UNSEEN, '')
     .normalize('NFKD')
     .toLowerCase()

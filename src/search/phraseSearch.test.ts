@@ -181,3 +181,11 @@ test('spaces are ignored in a reading only', () => {
   expect(filterByQuery(rows, 'netstola', 'ru')).toEqual(rows);
   expect(filterByQuery(rows, 'notable', 'ru')).toEqual([]);
 });
+
+test.each(['ta\udc00ble', 'ta\ud800ble', 'ta\0ble'])(
+  'the query %j loses only what cannot be stored',
+  query => {
+    const rows = [rowOf('table', 'mesa', null, 'es')];
+    expect(filterByQuery(rows, query, null)).toEqual(rows);
+  },
+);
