@@ -18,12 +18,14 @@ export type Messages = ReturnType<typeof messagesFor>;
 
 export function messagesFor(locale: Locale) {
   const { catalog, pluralForm } = LOCALES[locale];
-  const numbers = new Intl.NumberFormat(locale);
+  // Slow to make, and no first screen shows a number.
+  let numbers: Intl.NumberFormat | undefined;
 
   function fill(template: string, values: Values = {}): string {
     return template.replace(/\{(\w+)\}/g, (_, name: string) => {
       const value = values[name] ?? '';
-      return typeof value === 'number' ? numbers.format(value) : value;
+      if (typeof value === 'string') return value;
+      return (numbers ??= new Intl.NumberFormat(locale)).format(value);
     });
   }
 

@@ -70,7 +70,7 @@ export function OrderedPhrases({ store, rows, padding }: OrderedPhrasesProps) {
       activationDistance={DRAG_THRESHOLD}
       animationConfig={SETTLE}
       initialNumToRender={8}
-      windowSize={7}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       containerStyle={styles.fill}
       contentContainerStyle={padding}
