@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { messagesFor } from '@/i18n/messages';
 import { CHINA, JAPAN_FROM_ARABIC, TALL_SCRIPTS } from '@/test/samples';
