@@ -5,7 +5,7 @@ export interface Voice {
   quality: 'enhanced' | 'standard' | 'novelty';
 }
 
-export interface Utterance {
+interface Utterance {
   text: string;
   voice: Voice;
   /** The stored rate, where 0.5 is normal speed. */

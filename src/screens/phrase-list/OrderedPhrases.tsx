@@ -16,6 +16,9 @@ import { useScrollToAdded } from './useScrollToAdded';
 // Above the distance at which phones start to scroll, so scrolling wins.
 const DRAG_THRESHOLD = 12;
 
+// A row held this near an end scrolls the list, faster the nearer it is.
+const EDGE = { width: 48, fastestStep: 240 };
+
 // The drop is saved when this spring ends, so it is stiff and doesn't bounce.
 const SETTLE = {
   mass: 0.2,
@@ -67,6 +70,9 @@ export function OrderedPhrases({ store, rows, padding }: OrderedPhrasesProps) {
       getItemLayout={getItemLayout}
       onDragEnd={drop}
       onContentSizeChange={onContentSizeChange}
+      onScrollBeginDrag={store.markAddedAsSeen}
+      autoscrollThreshold={EDGE.width}
+      autoscrollSpeed={EDGE.fastestStep}
       activationDistance={DRAG_THRESHOLD}
       animationConfig={SETTLE}
       initialNumToRender={8}

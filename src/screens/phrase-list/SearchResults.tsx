@@ -2,6 +2,7 @@ import { useCallback, useEffect, useMemo, useRef } from 'react';
 import {
   FlatList,
   type ListRenderItemInfo,
+  Platform,
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
@@ -66,6 +67,8 @@ export function SearchResults({ store, rows, padding }: SearchResultsProps) {
       }
       initialNumToRender={7}
       windowSize={3}
+      // A browser would also drop the focus when a keystroke scrolls the list.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, padding]}
     />

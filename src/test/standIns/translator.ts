@@ -1,4 +1,4 @@
-export const CANNED = {
+const CANNED = {
   'Where is the station?': '¿Dónde está la estación?',
   'Where is the hotel?': '¿Dónde está el hotel?',
   'Where is': 'Dónde está',
