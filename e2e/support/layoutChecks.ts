@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { MAX_BAR_TEXT_SCALE } from '@/theme/textStyles';
+import { MAX_BAR_TEXT_SCALE } from '@/theme/metrics';
 
 /** Browsers have no system text size, so this scales text as a phone would. */
 export async function doubleTextSize(page: Page) {

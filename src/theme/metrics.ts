@@ -14,6 +14,9 @@ export const glyph = { status: 16, row: 18, card: 20, bar: 24 } as const;
 
 export const opacity = { pressed: 0.7, disabled: 0.6 } as const;
 
+/** A title bar doesn't scroll, so its text grows only as the system's own bars do. */
+export const MAX_BAR_TEXT_SCALE = 1.2;
+
 export const RAISED_SHADOW = '0 4px 8px rgba(0, 0, 0, 0.12)';
 
 /** Keeps a page's content to a readable column on wide screens. */

@@ -6,9 +6,6 @@ export const READING_FONT = 'NotoSans-Readings';
 const fontFamily =
   Platform.OS === 'web' ? `${READING_FONT}, sans-serif` : READING_FONT;
 
-/** A title bar doesn't scroll, so its text grows only as the system's own bars do. */
-export const MAX_BAR_TEXT_SCALE = 1.2;
-
 const VARIANTS = {
   translation: { fontSize: 20, fontWeight: '600' },
   title: { fontSize: 18, fontWeight: '700' },

@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMessages } from '@/i18n/useMessages';
-import { size, space } from '@/theme/metrics';
+import { MAX_BAR_TEXT_SCALE, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
-import { MAX_BAR_TEXT_SCALE } from '@/theme/textStyles';
 
 import { GlyphButton } from '../ui/GlyphButton';
 import { useChevrons } from '../ui/useChevrons';

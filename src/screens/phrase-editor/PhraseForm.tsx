@@ -8,9 +8,8 @@ import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Notice } from '@/components/ui/Notice';
 import { useMessages } from '@/i18n/useMessages';
 import { canSave } from '@/phrasebook/draft/draft';
-import { size, space } from '@/theme/metrics';
+import { MAX_BAR_TEXT_SCALE, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
-import { MAX_BAR_TEXT_SCALE } from '@/theme/textStyles';
 
 import { DeletePhrase } from './DeletePhrase';
 import { DraftFields } from './DraftFields';

@@ -37,16 +37,16 @@ export function SpeechRate() {
           }
         />
         <View aria-hidden style={styles.ends}>
-          {(['slower', 'faster'] as const).map(end => (
-            <Wording
-              key={end}
-              variant="detail"
-              color={palette.quietInk}
-              style={styles.end}
-            >
-              {t(end)}
-            </Wording>
-          ))}
+          <Wording variant="detail" color={palette.quietInk}>
+            {t('slower')}
+          </Wording>
+          <Wording
+            variant="detail"
+            color={palette.quietInk}
+            style={styles.farEnd}
+          >
+            {t('faster')}
+          </Wording>
         </View>
       </View>
     </>
@@ -59,10 +59,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingBottom: space.m,
   },
-  end: { flexShrink: 1 },
-  ends: {
-    gap: space.s,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-  },
+  ends: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
+  farEnd: { marginStart: 'auto' },
 });
