@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { corner, glyph } from '@/theme/metrics';
@@ -20,9 +21,14 @@ export function GlyphButton({
   style,
   ...props
 }: GlyphButtonProps) {
+  // Icons are costly to draw, and each keystroke of a search relabels them all.
+  const picture = useMemo(
+    () => <Icon size={iconSize} color={color} />,
+    [Icon, iconSize, color],
+  );
   return (
     <Tappable {...props} aria-label={label} style={[styles.round, style]}>
-      <Icon size={iconSize} color={color} />
+      {picture}
     </Tappable>
   );
 }

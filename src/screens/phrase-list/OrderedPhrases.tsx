@@ -76,6 +76,7 @@ export function OrderedPhrases({ store, rows, padding }: OrderedPhrasesProps) {
       activationDistance={DRAG_THRESHOLD}
       animationConfig={SETTLE}
       initialNumToRender={8}
+      maxToRenderPerBatch={6}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       containerStyle={styles.fill}

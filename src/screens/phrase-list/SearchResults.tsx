@@ -66,7 +66,7 @@ export function SearchResults({ store, rows, padding }: SearchResultsProps) {
         )
       }
       initialNumToRender={7}
-      windowSize={3}
+      windowSize={2}
       // A browser would also drop the focus when a keystroke scrolls the list.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       keyboardShouldPersistTaps="handled"
