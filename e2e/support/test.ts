@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 import {
   test as base,
@@ -10,6 +11,9 @@ import {
 } from '@playwright/test';
 
 import { LAUNCH_OPTIONS, PHONE } from './chromium';
+
+// A drop is shown before it is stored, and no hand quits an app in less than this.
+const TIME_TO_QUIT_MS = 500;
 
 interface Fixtures {
   /** Fails a test during which the page logs an error or throws. */
@@ -38,6 +42,7 @@ export const test = base.extend<Fixtures>({
     const profile = mkdtempSync(join(tmpdir(), 'phrasebook-'));
     let running: BrowserContext | undefined;
     await run(async () => {
+      if (running) await setTimeout(TIME_TO_QUIT_MS);
       await running?.close();
       running = await playwright.chromium.launchPersistentContext(profile, {
         ...LAUNCH_OPTIONS,
