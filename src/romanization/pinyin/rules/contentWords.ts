@@ -30,7 +30,7 @@ export const CONTENT_WORD_RULES: RuleTable = {
     { read: 'cháng', before: `了(?:一?[点些]|就|${FINAL})|着呢` },
     {
       read: 'zhǎng',
-      before: `[了着在到胖痘草满]|不[大高出胖好]|个[子儿]|[什甚]么|[这那]样|[这那]么[大高]|身体|越|知识|见识|胡子|叶子|起来|有[^多\\d]`,
+      before: `[了着在到胖痘草树满成]|的(?:${DEGREE}|像)|${NUMBER}岁|不[大高出胖好]|个[子儿]|[什甚]么|[这那]样|[这那]么[大高]|身体|越|知识|见识|胡子|叶子|起来|有[^多\\d]`,
     },
     {
       read: 'zhǎng',
@@ -68,7 +68,7 @@ export const CONTENT_WORD_RULES: RuleTable = {
     {
       read: 'gān',
       after:
-        '(?:衣服|[水漆河井唇肤发地]|嗓子|毛巾)(?:已经|还没有?|[都还会就不没])*',
+        '(?:衣服|[袜裤]子|[水漆河井唇肤发地]|嗓子|毛巾)(?:已经|还没有?|[都还会就不没])*',
       before: `[了的得透]|${FINAL}`,
     },
     { read: 'gān', before: '毛巾|衣服|[布柴花锅红煸辣]|又|了?这杯|一杯' },
@@ -85,7 +85,10 @@ export const CONTENT_WORD_RULES: RuleTable = {
       in: '种 种花 种树 种菜 种草 种地',
       after: `${DETERMINER}|[多有此同种]`,
     },
-    { read: 'zhòng', before: '[了着过在下上满些点出]|一[些棵点]|[玉小水蔬土]' },
+    {
+      read: 'zhòng',
+      before: '[了着过在下上满些点出]|一[些棵点]|[玉小水蔬土粮]',
+    },
     { read: 'zhòng', after: `${VERB_LEAD}|${ADVERB}|里` },
   ],
   // zhòng heavy, chóng again
@@ -119,9 +122,12 @@ export const CONTENT_WORD_RULES: RuleTable = {
       read: 'dào',
       before: `[了上]?(?:${NUMBER})?[杯点些碗]|[掉出满进入]|了(?!下|一[地片]|${FINAL})`,
     },
-    { read: 'dào', after: '(?:垃圾|[水茶酒汤])[都全]?' },
+    { read: 'dào', after: '(?:垃圾|[水茶酒汤])[都全]?|[拿贴挂]' },
     { read: 'dào', after: `把${GAP}`, before: '[在进到入]' },
-    { read: 'dǎo', before: '[了在向]|时差|[得不][了下]|地铁|公交' },
+    {
+      read: 'dǎo',
+      before: `[了在向]|时差|[得不][了下]|地铁|公交|${NUMBER}[次趟]车`,
+    },
     { read: 'dǎo', previous: isShortVerb, after: '(?<![帮请来去说])' },
     { read: 'dǎo', after: '[累醉滑不]', before: FINAL },
   ],
@@ -163,8 +169,14 @@ export const CONTENT_WORD_RULES: RuleTable = {
   ],
   // zhuǎn turn, zhuàn spin
   转: [
-    { read: 'zhuàn', before: `了?(?:${NUMBER}|个)圈|[一了]转|个不停|得|起来` },
-    { read: 'zhuàn', after: `[绕围]${GAP}|转[一了]|到处|随便` },
+    {
+      read: 'zhuàn',
+      before: `了?(?:${NUMBER}|个)圈|[一了]转|个不停|得|起来|了半天`,
+    },
+    {
+      read: 'zhuàn',
+      after: `[绕围]${GAP}|转[一了]|到处|随便|(?:轮子|风扇|地球)[在不]?`,
+    },
   ],
   // dāng be, when; dàng treat as
   当: [
@@ -174,11 +186,12 @@ export const CONTENT_WORD_RULES: RuleTable = {
       after: `${PRONOUN}|[就只别]`,
       before: `${PRONOUN}(?:是|没)|没`,
     },
+    { read: 'dàng', before: '饭吃' },
     { read: 'dāng', in: '不当 正当', before: `${PRONOUN}|[兵官]|老师|医生|个` },
   ],
   // zhōng middle, zhòng hit
   中: [
-    { read: 'zhòng', before: '了|过?(?:大|头|.等)?奖|过?彩票' },
+    { read: 'zhòng', before: '了(?!解)|过?(?:大|头|.等)?奖|过?彩票' },
     {
       read: 'zhōng',
       in: '看中 考中 说中 选中 打中',
@@ -200,6 +213,7 @@ export const CONTENT_WORD_RULES: RuleTable = {
   // jiāo teach, jiào teaching or religion
   教: [
     { read: 'jiāo', in: '请教', after: START, before: '我' },
+    { read: 'jiāo', in: '教学', before: '生' },
     { read: 'jiāo', in: '家教', after: '[在大回]' },
     { read: 'jiāo', in: '教会', before: `${PRONOUN}|了|孩子` },
     { read: 'jiào', after: '信(?:什么|[了过])' },
@@ -253,6 +267,13 @@ export const CONTENT_WORD_RULES: RuleTable = {
   炸: [{ read: 'zhà', before: `[掉死毁开伤飞]|了${FINAL}` }],
   // xiāng mutually, xiàng likeness
   相: [{ read: 'xiàng', after: `照${GAP}[张个了过的]|照[张个了过]` }],
+  间: [{ read: 'jiān', in: '间隔 间接', after: '[之中房时]' }],
+  应: [{ read: 'yīng', in: '应对', before: `${GAP}负责` }],
+  冲: [{ read: 'chòng', before: `着|${PRONOUN}(?:[笑喊叫来]|发|点头)` }],
+  散: [{ read: 'sǎn', after: '鞋带|头发' }],
+  扎: [{ read: 'zā', before: `[着了个]?(?:头发|辫子|马尾)` }],
+  晕: [{ read: 'yùn', before: '飞机|[高血针]' }],
+  闷: [{ read: 'mèn', after: `心[里情]${GAP}` }],
   分: [{ read: 'fèn', in: '分子', after: '[怖识极罪法]|危险|极端|激进|一' }],
   差: [{ read: 'chāi', after: '出[了过个趟次]{1,2}|出了?一[趟次]' }],
   卷: [{ read: 'juàn', after: `第${GAP}|[上下考]` }],

@@ -27,7 +27,7 @@ const PRIZE_OR_ILLNESS = anyOf(
 );
 const DUTY =
   anyOf(`[先再去带花等问交付换买用] 赶[紧快] 马上 早点 提前 好好 自己 小心 注意
-  排队 预[约订] [今明]天 多[喝吃穿练学读看听说注运休锻]`);
+  排队 预[约订] 有(?![点些的道理意趣]) [今明]天 多[喝吃穿练学读看听说注运休锻]`);
 const NO_COMPLEMENT = `(?!${DEGREE}|.不|[不像多让令没跟连快]|无法|要[命死]|厉害|[吓惊]人)`;
 const COST = `(?:多少|多久|多长时间|${NUMBER}多?个?(?:小时|分钟|[天年月块元]))`;
 const ADVERBIAL = anyOf('不[停断] 小心 高兴 安全 顺利 迅速 飞快 认真');
@@ -102,6 +102,7 @@ export const GRAMMAR_WORD_RULES: RuleTable = {
       before: `了|没|${FINAL}`,
     },
     { read: 'zháo', after: `别[累饿]` },
+    { read: 'zhe', in: '睡着', before: '呢' },
     {
       read: 'zháo',
       before: '了?[火凉迷魔]|什么急',
@@ -162,7 +163,8 @@ export const GRAMMAR_WORD_RULES: RuleTable = {
     },
     {
       read: 'wéi',
-      after: '[率量数度额积]|人口|价格|时间|期限|日期|地址|号码|比分',
+      after:
+        '[率量数度额积]|[学运]费|意思|人口|价格|时间|期限|日期|地址|号码|比分',
     },
     {
       read: 'wéi',
@@ -178,7 +180,7 @@ export const GRAMMAR_WORD_RULES: RuleTable = {
   还: [
     {
       read: 'huán',
-      before: `[钱债款贷车账]|了|[得不][起了上清](?:${FINAL}|[钱债贷房])|不还|[你我他她您]们?(?:钱|的|${NUMBER}|${FINAL})|人情|信用卡|房贷`,
+      before: `[钱债款贷车账]|了|[得不][起了上清](?:${FINAL}|[钱债贷房])|不还|[你我他她您]们?(?:钱|的|${NUMBER}|${FINAL})|人情|信用卡|房贷|自行车|[这那]本书|回[去来]了`,
     },
     { read: 'huán', after: `${MORE}(?<!${START})`, before: `的|${FINAL}` },
     {
@@ -203,6 +205,7 @@ export const GRAMMAR_WORD_RULES: RuleTable = {
       after: '(?:星期|礼拜|周|之|唯|万)[一二三四五六]',
     },
     { read: 'zhī', before: ANIMAL },
+    { read: 'zhī', after: '[这那]', before: '不(?!过)' },
     { read: 'zhǐ', after: '[这那]', before: '[是会能要有需花用在对适不]|可能' },
     { read: 'zhī', after: `${DETERMINER}|[整好许很]多|整` },
     { read: 'zhī', in: '只有 只要 只好 只能 只会 只是', after: '[一两几哪每]' },
