@@ -1,7 +1,7 @@
-import { openStorage } from '@/db/openStorage';
 import { createLibrary } from '@/stores/library';
 
 import { createSqliteDevice } from './nodeSqlite';
+import { openOrThrow } from './openOrThrow';
 
 export const EN_ES = { firstLang: 'en', secondLang: 'es' };
 export const EN_RU = { firstLang: 'en', secondLang: 'ru' };
@@ -22,8 +22,7 @@ export const labelled = count =>
 /** Opens storage with one collection, whose phrases go by their source text. */
 export async function openBook({ path, pair = EN_ES, labels = [] } = {}) {
   const device = createSqliteDevice(path);
-  const storage = await openStorage(device);
-  if (typeof storage === 'string') throw new Error(`Can't open: ${storage}`);
+  const storage = await openOrThrow(device);
   const library = createLibrary(storage);
   const id = await library.findOrCreate(pair);
   for (const label of labels) await storage.phrases.add(id, phrase(label));

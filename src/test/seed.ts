@@ -1,5 +1,7 @@
-import { openStorage, type StorageDevice } from '@/db/openStorage';
+import type { StorageDevice } from '@/db/openStorage';
 import type { LangCode } from '@/phrasebook/languages';
+
+import { openOrThrow } from './openOrThrow';
 
 export interface SeededCollection {
   pair: [LangCode, LangCode];
@@ -11,8 +13,7 @@ export async function seed(
   device: StorageDevice,
   collections: SeededCollection[],
 ) {
-  const storage = await openStorage(device);
-  if (typeof storage === 'string') throw new Error(storage);
+  const storage = await openOrThrow(device);
 
   for (const [index, { pair, phrases }] of collections.entries()) {
     const [firstLang, secondLang] = pair;
