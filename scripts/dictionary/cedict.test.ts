@@ -1,5 +1,5 @@
 import { parseCedict } from './cedict';
-import { withToneMark } from './toneMarks';
+import { withToneMark } from '@/romanization/pinyin/toneMarks';
 
 test.each([
   ['hao3', 'hǎo'],

@@ -1,4 +1,4 @@
-import { withToneMark } from './toneMarks';
+import { withToneMark } from '@/romanization/pinyin/toneMarks';
 
 export interface DictEntry {
   traditional: string;
