@@ -6,6 +6,7 @@ import {
   ReanimatedLogLevel,
 } from 'react-native-reanimated';
 
+import { StrayPressGuard } from '@/components/presses/StrayPressGuard';
 import { palette } from '@/theme/palette';
 
 import { InterfaceLanguage } from './InterfaceLanguage';
@@ -26,20 +27,22 @@ export default function AppShell() {
   return (
     <GestureHandlerRootView style={styles.page}>
       <InterfaceLanguage>
-        <StartGate>
-          {/* Android too: drawn edge to edge, its window no longer resizes. */}
-          <KeyboardAvoidingView behavior="padding" style={styles.page}>
-            <View role="main" style={styles.page}>
-              <Stack
-                screenOptions={{
-                  headerShown: false,
-                  contentStyle: styles.page,
-                }}
-              />
-              <ToastHost />
-            </View>
-          </KeyboardAvoidingView>
-        </StartGate>
+        <StrayPressGuard style={styles.page}>
+          <StartGate>
+            {/* Android too: drawn edge to edge, its window no longer resizes. */}
+            <KeyboardAvoidingView behavior="padding" style={styles.page}>
+              <View role="main" style={styles.page}>
+                <Stack
+                  screenOptions={{
+                    headerShown: false,
+                    contentStyle: styles.page,
+                  }}
+                />
+                <ToastHost />
+              </View>
+            </KeyboardAvoidingView>
+          </StartGate>
+        </StrayPressGuard>
       </InterfaceLanguage>
     </GestureHandlerRootView>
   );

@@ -7,6 +7,8 @@ import { corner, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 import { Directed } from '../layout/Directed';
+import { recordTap } from '../presses/taps';
+import { touchOf } from '../presses/touchOf';
 
 interface DialogProps {
   label: string;
@@ -37,7 +39,10 @@ export function Dialog({ label, onDismiss, children }: DialogProps) {
         <View
           style={styles.scrim}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onDismiss}
+          onResponderRelease={event => {
+            recordTap(touchOf(event));
+            onDismiss();
+          }}
         />
         <View style={styles.sheet} onAccessibilityEscape={onDismiss}>
           {children}

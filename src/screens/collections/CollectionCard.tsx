@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-// React Native's own would also count a swipe as a tap.
-import { Pressable } from 'react-native-gesture-handler';
 
 import { browserKeys } from '@/components/ui/browserKeys';
 import { surfaces } from '@/components/ui/surfaces';
+import { Tappable } from '@/components/ui/Tappable';
 import { useChevrons } from '@/components/ui/useChevrons';
 import { Wording } from '@/components/ui/Wording';
 import { useMessages } from '@/i18n/useMessages';
@@ -27,20 +26,16 @@ export function CollectionCard(props: CollectionCardProps) {
 
   return (
     <SwipeToDelete onSwipe={onAskToDelete}>
-      <Pressable
+      <Tappable
         testID="collection-row"
-        accessibilityRole="button"
-        accessibilityLabel={`${pairName(collection, 'pairNameSpoken')}, ${count}`}
+        aria-label={`${pairName(collection, 'pairNameSpoken')}, ${count}`}
         accessibilityActions={[{ name: 'delete', label: t('delete') }]}
         onAccessibilityAction={onAskToDelete}
         {...browserKeys({ Delete: onAskToDelete })}
         onPress={onOpen}
         onLongPress={onAskToDelete}
-        style={({ pressed }) => [
-          surfaces.card,
-          styles.card,
-          pressed && surfaces.focused,
-        ]}
+        style={[surfaces.card, styles.card]}
+        pressedStyle={surfaces.focused}
       >
         <View style={styles.text}>
           <Wording variant="strong">{pairName(collection)}</Wording>
@@ -49,7 +44,7 @@ export function CollectionCard(props: CollectionCardProps) {
           </Wording>
         </View>
         <Onward size={glyph.card} color={palette.quietInk} />
-      </Pressable>
+      </Tappable>
     </SwipeToDelete>
   );
 }

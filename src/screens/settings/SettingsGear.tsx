@@ -14,11 +14,7 @@ export function SettingsGear() {
       icon={Settings}
       label={t('settings')}
       color={palette.onBlue}
-      onPress={({ nativeEvent }) => {
-        // Browsers change screens at once, so a double tap on Save ends here.
-        const isSecondTap = 'detail' in nativeEvent && nativeEvent.detail === 2;
-        if (!isSecondTap) router.navigate(paths.settings);
-      }}
+      onPress={() => router.navigate(paths.settings)}
     />
   );
 }
