@@ -5,12 +5,15 @@ import { launchWith, queryStored } from './support/phrasebookFile';
 import { dragOnto, press } from './support/pointer';
 import {
   addPhrase,
+  button,
   createPair,
+  editPhrase,
   pick,
   rowOf,
   save,
   shown,
   sources,
+  tap,
 } from './support/steps';
 import { expect, test } from './support/test';
 
@@ -24,7 +27,7 @@ const STORED_TRANSLATION =
 async function openEditor(page, secondLang) {
   await page.goto('/');
   await createPair(page, 'en', secondLang);
-  await shown(page, 'add-phrase').click();
+  await tap(shown(page, 'add-phrase'));
   await expect(page.getByTestId('source')).toBeFocused();
 }
 
@@ -87,7 +90,7 @@ test('5. Missing pack', async ({ page, context }) => {
   await context.setOffline(true);
   await page.keyboard.type('Where is the station?');
   await expect(page.getByText('Language pack needed')).toBeVisible();
-  await page.getByRole('button', { name: 'Download' }).click();
+  await tap(button(page, 'Download'));
   await expect(page.getByText(/A connection is needed/)).toBeVisible();
 
   await page.getByTestId('translation').fill('¿Y la estación?');
@@ -129,26 +132,26 @@ for (const kind of ['mouse', 'touch']) {
 test('9. No voice installed', async ({ page }) => {
   await replaceVoices(page, ['en-US']);
   await launchWith(page, SPAIN);
-  await rowOf(page, 'Thank you').getByTestId('speak').click();
+  await tap(rowOf(page, 'Thank you').getByTestId('speak'));
   await expect(page.getByRole('alert')).toHaveText(
     'No voice installed for Spanish',
   );
-  await page.getByRole('link', { name: 'Check voices' }).click();
+  await tap(page.getByRole('link', { name: 'Check voices' }));
   await expect(page.getByRole('heading')).toHaveText('Check voices');
   await expect(page.getByText('Not installed')).toHaveCount(19);
 });
 
 test('10. Cascade delete', async ({ page }) => {
   await launchWith(page, SPAIN);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await tap(button(page, 'Back'));
   const held = await press(page.getByTestId('collection-row'), 'touch');
   await held.moveBy(-150, 0);
   await held.release();
   await expect(page.getByRole('dialog')).toContainText('5 phrases');
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await tap(button(page, 'Delete'));
   await expect(page.getByText('No collections yet')).toBeVisible();
 
-  await page.getByTestId('new-pair').click();
+  await tap(page.getByTestId('new-pair'));
   await createPair(page, 'en', 'es');
   await expect(
     page.getByText('No phrases yet. Tap + to add one'),
@@ -172,10 +175,10 @@ test('12. Offline use', async ({ page, context }) => {
   await launchWith(page, CHINA);
   await context.setOffline(true);
   await page.getByTestId('search').fill('xiexie');
-  await rowOf(page, 'Thank you').getByTestId('phrase-text').click();
+  await editPhrase(page, 'Thank you');
   await page.getByTestId('translation').fill('谢谢你');
   await save(page);
-  await rowOf(page, 'Thank you').getByTestId('speak').click();
+  await tap(rowOf(page, 'Thank you').getByTestId('speak'));
   await expect
     .poll(() => page.evaluate('spoken'))
     .toEqual([{ text: '谢谢你', rate: 1, voice: 'zh-CN' }]);

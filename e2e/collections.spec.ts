@@ -2,7 +2,7 @@ import { CHINA, SPAIN } from '@/test/samples';
 
 import { launchWith } from './support/phrasebookFile';
 import { press } from './support/pointer';
-import { boxOf, sources } from './support/steps';
+import { boxOf, button, sources, tap } from './support/steps';
 import { expect, test } from './support/test';
 
 for (const [locale, distance] of [
@@ -15,16 +15,16 @@ for (const [locale, distance] of [
       page,
     }) => {
       await launchWith(page, SPAIN, CHINA);
-      await page.getByRole('button').first().click();
+      await tap(page.getByRole('button').first());
       const row = page.getByTestId('collection-row').last();
       const before = await boxOf(row);
       const held = await press(row, 'mouse');
       await held.moveBy(distance, 0);
       await held.release();
-      await page.getByRole('dialog').getByRole('button').first().click();
+      await tap(page.getByRole('dialog').getByRole('button').first());
       await expect.poll(async () => (await boxOf(row)).x).toBe(before.x);
 
-      await row.click();
+      await tap(row);
       await expect(sources(page)).toHaveCount(CHINA.phrases.length);
     });
   });
@@ -32,7 +32,7 @@ for (const [locale, distance] of [
 
 test('a collection opens from the keyboard', async ({ page }) => {
   await launchWith(page, SPAIN);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await tap(button(page, 'Back'));
   await page.getByTestId('collection-row').press('Enter');
   await expect(sources(page)).toHaveCount(5);
 });

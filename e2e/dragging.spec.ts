@@ -2,7 +2,15 @@ import { numbered } from '@/test/samples';
 
 import { launchWith, queryStored } from './support/phrasebookFile';
 import { dragOnto, lift, press } from './support/pointer';
-import { addPhrase, boxOf, rowOf, save, shown, sources } from './support/steps';
+import {
+  addPhrase,
+  boxOf,
+  editPhrase,
+  rowOf,
+  save,
+  shown,
+  sources,
+} from './support/steps';
 import { expect, test } from './support/test';
 
 const row = (page, number) => rowOf(page, `Phrase ${number}`);
@@ -85,7 +93,7 @@ for (const kind of ['mouse', 'touch']) {
       await swipe.release();
       const held = await lift(row(page, 2), kind);
       await held.release();
-      await row(page, 4).getByTestId('phrase-text').click();
+      await editPhrase(page, 'Phrase 4');
       await expect(page.getByTestId('source')).toHaveValue('Phrase 4');
       expect(await storedOrder(page)).toEqual([1, 2, 3, 4, 5]);
     });
@@ -112,7 +120,7 @@ test('an edit keeps the list where it was', async ({ page }) => {
   await launchWith(page, numbered(200));
   await scrollTo(page, 60);
   const before = await boxOf(row(page, 60));
-  await row(page, 60).getByTestId('phrase-text').click();
+  await editPhrase(page, 'Phrase 60');
   await page
     .getByTestId('translation')
     .fill('Una frase mucho más larga '.repeat(3));

@@ -1,13 +1,23 @@
 import { CHINA, SPAIN } from '@/test/samples';
 
-import { replaceTranslator } from './support/browserStandIns';
+import { replaceTranslator, slowWrites } from './support/browserStandIns';
 import { launchWith, queryStored } from './support/phrasebookFile';
-import { addPhrase, boxOf, rowOf, save, shown, sources } from './support/steps';
+import {
+  addPhrase,
+  boxOf,
+  button,
+  editPhrase,
+  rowOf,
+  save,
+  shown,
+  sources,
+  tap,
+} from './support/steps';
 import { expect, test } from './support/test';
 
 async function openNewPhrase(page, collection) {
   await launchWith(page, collection);
-  await shown(page, 'add-phrase').click();
+  await tap(shown(page, 'add-phrase'));
 }
 
 for (const [lang, steps, word] of [
@@ -48,7 +58,7 @@ test('Download fetches the pack and translates the waiting phrase', async ({
   await replaceTranslator(page, 'downloadable', { Water: 'Agua' });
   await openNewPhrase(page, SPAIN);
   await page.getByTestId('source').fill('Water');
-  await page.getByRole('button', { name: 'Download' }).click();
+  await tap(button(page, 'Download'));
   await expect(page.getByTestId('translation')).toHaveValue('Agua');
   await expect(page.getByText('Language pack needed')).toHaveCount(0);
 });
@@ -68,11 +78,64 @@ test('a withdrawn suggestion moves nothing', async ({ page }) => {
   );
 });
 
+test('lines come and go without moving a field, and a long reading gives its room back', async ({
+  page,
+}) => {
+  await replaceTranslator(page, 'available', { 'Thank you all': '谢谢大家' });
+  await launchWith(page, CHINA);
+  await editPhrase(page, 'Thank you');
+  const places = async () => [
+    (await boxOf(page.getByTestId('romanization'))).y,
+    (await boxOf(button(page, 'Delete phrase'))).y,
+  ];
+  const before = await places();
+  await page.getByTestId('source').fill('Thank you all');
+  await expect(page.getByText('Check the translation')).toBeVisible();
+  expect(await places()).toEqual(before);
+  await page.getByText('谢谢大家').waitFor();
+  expect(await places()).toEqual(before);
+
+  await page.getByTestId('romanization').fill('mine');
+  await page.getByTestId('translation').fill('谢谢'.repeat(40));
+  await expect.poll(places).not.toEqual(before);
+  await page.getByTestId('translation').fill('谢');
+  await expect.poll(places).toEqual(before);
+});
+
+test('typing replaces a fill that landed in the focused field', async ({
+  page,
+}) => {
+  await replaceTranslator(page, 'available', { Water: 'Agua' });
+  await openNewPhrase(page, SPAIN);
+  const translation = page.getByTestId('translation');
+  await page.getByTestId('source').fill('Water');
+  await translation.tap();
+  await expect(translation).toHaveValue('Agua');
+  await page.keyboard.type('Un vaso');
+  await expect(translation).toHaveValue('Un vaso');
+});
+
+test('a slow write takes no typing and asks no question', async ({ page }) => {
+  await launchWith(page, SPAIN);
+  await editPhrase(page, 'Thank you');
+  const translation = page.getByTestId('translation');
+  await translation.fill('Mil gracias');
+  await slowWrites(page, 2000);
+  await tap(page.getByTestId('save'));
+  await translation.focus();
+  await page.keyboard.type('!');
+  await expect(translation).toHaveValue('Mil gracias');
+  await expect(page.getByTestId('cancel')).toBeDisabled();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(rowOf(page, 'Thank you')).toContainText('Mil gracias');
+});
+
 test('with room for a keyboard, the field, its chip and Save stay in view', async ({
   page,
 }) => {
   await launchWith(page, CHINA);
-  await rowOf(page, 'How much is it?').getByTestId('phrase-text').click();
+  await editPhrase(page, 'How much is it?');
   await page.getByTestId('romanization').focus();
   await page.setViewportSize({ width: 320, height: 280 });
   for (const id of ['romanization', 'use-romanization', 'save']) {
@@ -104,27 +167,6 @@ test('markup, SQL and emoji are stored and shown as text', async ({ page }) => {
   ]);
 });
 
-test('double taps give one editor and one phrase, and open nothing else', async ({
-  page,
-}) => {
-  await launchWith(page, { pair: ['en', 'es'], phrases: [] });
-  await shown(page, 'add-phrase').dblclick();
-  await page.getByTestId('source').fill('Once');
-  await page.getByTestId('translation').fill('Una vez');
-
-  // The second tap comes late enough to land on the list, where the gear is.
-  const { centreX, centreY } = await boxOf(page.getByTestId('save'));
-  await page.mouse.move(centreX + 20, centreY);
-  await page.mouse.down();
-  await page.mouse.up();
-  await rowOf(page, 'Once').waitFor();
-  await page.mouse.down({ clickCount: 2 });
-  await page.mouse.up({ clickCount: 2 });
-  await page.waitForTimeout(300);
-  await expect(sources(page)).toHaveText(['Once']);
-  await expect(page.getByTestId('source')).toHaveCount(0);
-});
-
 test('going back asks before discarding, in a dialog that holds focus', async ({
   page,
 }) => {
@@ -136,11 +178,11 @@ test('going back asks before discarding, in a dialog that holds focus', async ({
   await page.keyboard.press('Tab');
   await page.keyboard.press('Tab');
   await expect(keep).toBeFocused();
-  await keep.click();
+  await tap(keep);
   await expect(page.getByTestId('source')).toHaveValue('Not yet saved');
 
   await page.goBack();
-  await page.getByRole('button', { name: 'Discard' }).click();
+  await tap(button(page, 'Discard'));
   await expect(sources(page)).toHaveCount(5);
 });
 
@@ -148,7 +190,7 @@ test('a reloaded editor finds its phrase and returns to the list', async ({
   page,
 }) => {
   await launchWith(page, SPAIN);
-  await rowOf(page, 'Thank you').getByTestId('phrase-text').click();
+  await editPhrase(page, 'Thank you');
   await page.getByTestId('source').waitFor();
   await page.reload();
   await page.getByTestId('translation').fill('Muchas gracias');

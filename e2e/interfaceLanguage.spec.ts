@@ -2,7 +2,14 @@ import { messagesFor } from '@/i18n/messages';
 import { JAPAN_FROM_ARABIC, SPAIN } from '@/test/samples';
 
 import { launchWith } from './support/phrasebookFile';
-import { addPhrase, boxOf, createPair, rowOf, shown } from './support/steps';
+import {
+  addPhrase,
+  boxOf,
+  createPair,
+  editPhrase,
+  shown,
+  tap,
+} from './support/steps';
 import { expect, test } from './support/test';
 
 const DEVICES = {
@@ -63,7 +70,7 @@ test('an Arabic phrase runs right to left in the English interface', async ({
     'lang',
     'ja',
   );
-  await rowOf(page, 'Wi-Fi مجاني!').getByTestId('phrase-text').click();
+  await editPhrase(page, 'Wi-Fi مجاني!');
   await expect(page.getByTestId('source')).toHaveCSS('direction', 'rtl');
   await expect(page.getByTestId('romanization')).toHaveCSS('direction', 'ltr');
 });
@@ -72,7 +79,7 @@ test('the language changes while the app runs, and the draft stays', async ({
   page,
 }) => {
   await launchWith(page, SPAIN);
-  await shown(page, 'add-phrase').click();
+  await tap(shown(page, 'add-phrase'));
   await page.getByTestId('source').fill('Half a thought');
   await page.evaluate(() => {
     Object.defineProperty(navigator, 'languages', { value: ['ar', 'en'] });

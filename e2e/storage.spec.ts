@@ -1,7 +1,7 @@
 import { SPAIN } from '@/test/samples';
 
 import { launchWith, phrasebookFile } from './support/phrasebookFile';
-import { addPhrase, sources } from './support/steps';
+import { addPhrase, button, sources, tap } from './support/steps';
 import { readStoredFile, replaceStoredFile } from './support/storedFile';
 import { expect, test } from './support/test';
 
@@ -18,7 +18,7 @@ test('a second tab is told why, and opens once the first has closed', async ({
 
   await addPhrase(page, 'Still writing', 'Sigo escribiendo');
   await page.close();
-  await second.getByRole('button', { name: 'Retry' }).click();
+  await tap(second.getByRole('button', { name: 'Retry' }));
   await expect(sources(second)).toHaveCount(6);
 });
 
@@ -37,7 +37,7 @@ for (const [name, spoil, message] of [
     spoil(file);
     await replaceStoredFile(page, file);
     await page.goto('/');
-    await page.getByRole('button', { name: 'Retry' }).click();
+    await tap(button(page, 'Retry'));
     await expect(page.getByText(message)).toBeVisible();
     expect((await readStoredFile(page)).equals(file)).toBe(true);
   });
@@ -46,13 +46,13 @@ for (const [name, spoil, message] of [
 test('the speech rate survives a restart', async ({ restartBrowser }) => {
   let page = await restartBrowser();
   await launchWith(page, SPAIN);
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await tap(button(page, 'Settings'));
   await page.getByRole('slider').press('Home');
   await page.getByRole('slider').press('ArrowRight');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await tap(button(page, 'Back'));
 
   page = await restartBrowser();
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await tap(button(page, 'Settings'));
   await expect(page.getByRole('slider')).toHaveAttribute(
     'aria-valuenow',
     '0.35',

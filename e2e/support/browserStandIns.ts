@@ -48,3 +48,14 @@ export async function replaceVoices(page: Page, tags: string[]) {
     } });
   }`);
 }
+
+/** Makes the database's worker hear of each commit late, as on a slow phone. */
+export async function slowWrites(page: Page, ms: number) {
+  await page.evaluate(`{
+    const post = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (message) {
+      if (message.data?.source !== 'COMMIT') return post.call(this, message);
+      setTimeout(() => post.call(this, message), ${ms});
+    };
+  }`);
+}

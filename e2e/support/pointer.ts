@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { boxOf } from './steps';
+import { boxOf, DOUBLE_TAP_OVER_MS } from './steps';
 
 export type PointerKind = 'mouse' | 'touch';
 
@@ -15,32 +15,65 @@ async function rawPointer(page: Page, kind: PointerKind) {
       down: (x: number, y: number) => mouse.move(x, y).then(() => mouse.down()),
       move: (x: number, y: number) => mouse.move(x, y),
       up: () => mouse.up(),
+      cancel: () => mouse.up(),
     };
   }
   const cdp = await page.context().newCDPSession(page);
   const touch = (type: 'touchStart' | 'touchMove') => (x: number, y: number) =>
     cdp.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
+  const end = (type: 'touchEnd' | 'touchCancel') => () =>
+    cdp.send('Input.dispatchTouchEvent', { type, touchPoints: [] });
   return {
     down: touch('touchStart'),
     move: touch('touchMove'),
-    up: () =>
-      cdp.send('Input.dispatchTouchEvent', {
-        type: 'touchEnd',
-        touchPoints: [],
-      }),
+    up: end('touchEnd'),
+    cancel: end('touchCancel'),
   };
 }
 
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export async function centreOf(target: Locator): Promise<Point> {
+  const { centreX, centreY } = await boxOf(target);
+  return { x: centreX, y: centreY };
+}
+
+/** Two taps whose own times are 150 ms apart, however slowly the page answers. */
+export async function doubleTap(page: Page, point: Point) {
+  const cdp = await page.context().newCDPSession(page);
+  const start = Date.now();
+  for (const [type, ms] of [
+    ['touchStart', 0],
+    ['touchEnd', 40],
+    ['touchStart', 190],
+    ['touchEnd', 230],
+  ] as const) {
+    await page.waitForTimeout(Math.max(0, start + ms - Date.now()));
+    await cdp.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: type === 'touchStart' ? [point] : [],
+      timestamp: (start + ms) / 1000,
+    });
+  }
+  await page.waitForTimeout(DOUBLE_TAP_OVER_MS);
+}
+
 /** Puts a mouse or finger down on the target, to be moved as a hand would. */
-export async function press(target: Locator, kind: PointerKind) {
+export async function press(target: Locator, kind: PointerKind, at?: Point) {
   const page = target.page();
   const pointer = await rawPointer(page, kind);
-  let { centreX: x, centreY: y } = await boxOf(target);
+  await page.waitForTimeout(DOUBLE_TAP_OVER_MS);
+  let { x, y } = at ?? (await centreOf(target));
   await pointer.down(x, y);
   return {
     release: pointer.up,
-    async moveBy(dx: number, dy: number) {
-      const steps = Math.ceil(Math.hypot(dx, dy) / STEP);
+    cancel: pointer.cancel,
+    position: () => ({ x, y }),
+    async moveBy(dx: number, dy: number, stepLength = STEP) {
+      const steps = Math.ceil(Math.hypot(dx, dy) / stepLength);
       for (let step = 0; step < steps; step++) {
         x += dx / steps;
         y += dy / steps;

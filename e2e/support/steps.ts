@@ -1,5 +1,16 @@
 import type { Locator, Page } from '@playwright/test';
 
+export const DOUBLE_TAP_OVER_MS = 350;
+
+/** A deliberate tap: too long after the last one to be its second half. */
+export async function tap(target: Locator) {
+  await target.page().waitForTimeout(DOUBLE_TAP_OVER_MS);
+  await target.tap();
+}
+
+export const button = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).last();
+
 /** The screens behind the top one stay in the page, hidden. */
 export const shown = (page: Page, testId: string) =>
   page.getByTestId(testId).filter({ visible: true });
@@ -14,14 +25,14 @@ export const sources = (page: Page) =>
   shown(page, 'phrase-text').locator('> :first-child');
 
 export async function pick(page: Page, picker: string, lang: string) {
-  await page.getByTestId(picker).click();
-  await page.getByTestId(`language-${lang}`).click();
+  await tap(page.getByTestId(picker));
+  await tap(page.getByTestId(`language-${lang}`));
 }
 
 export async function createPair(page: Page, first: string, second: string) {
   await pick(page, 'first-language', first);
   await pick(page, 'second-language', second);
-  await page.getByTestId('continue').click();
+  await tap(page.getByTestId('continue'));
   await shown(page, 'add-phrase').waitFor();
 }
 
@@ -30,14 +41,19 @@ export async function addPhrase(
   source: string,
   translation: string,
 ) {
-  await shown(page, 'add-phrase').click();
+  await tap(shown(page, 'add-phrase'));
   await page.getByTestId('source').fill(source);
   await page.getByTestId('translation').fill(translation);
   await save(page);
 }
 
+export async function editPhrase(page: Page, text: string) {
+  await tap(rowOf(page, text).getByTestId('phrase-text'));
+  await page.getByTestId('source').waitFor();
+}
+
 export async function save(page: Page) {
-  await page.getByTestId('save').click();
+  await tap(page.getByTestId('save'));
   await page.getByTestId('source').waitFor({ state: 'detached' });
 }
 

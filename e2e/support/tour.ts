@@ -5,7 +5,7 @@ import type { SeededCollection } from '@/test/seed';
 
 import { replaceTranslator, replaceVoices } from './browserStandIns';
 import { launchWith } from './phrasebookFile';
-import { shown } from './steps';
+import { button, shown, tap } from './steps';
 
 /** Walks through every screen and dialog, calling `visit` on each. */
 export async function tour(
@@ -14,8 +14,7 @@ export async function tour(
   collections: SeededCollection[],
   visit: (screen: string) => Promise<void>,
 ) {
-  const tap = (name: string) =>
-    page.getByRole('button', { name, exact: true }).last().click();
+  const tapNamed = (name: string) => tap(button(page, name));
   async function stopAt(screen: string, text: string) {
     await page.getByText(text).filter({ visible: true }).first().waitFor();
     await visit(screen);
@@ -25,40 +24,40 @@ export async function tour(
   await replaceVoices(page, ['it-IT']);
   await page.goto('/');
   await stopAt('choose-pair', t('choosePairIntro'));
-  await page.getByTestId('second-language').click();
+  await tap(page.getByTestId('second-language'));
   await page.getByRole('dialog').waitFor();
   await visit('language-picker');
 
   await launchWith(page, ...collections);
   await visit('phrase-list');
-  await shown(page, 'speak').first().click();
+  await tap(shown(page, 'speak').first());
   await stopAt('no-voice', t('checkVoices'));
-  await tap(t('close'));
+  await tapNamed(t('close'));
   await page.getByTestId('search').fill('zzz');
   await stopAt('no-matches', t('noMatches'));
   await page.getByTestId('search').fill('a');
   await stopAt('search', t('reorderOffInSearch'));
 
-  await shown(page, 'phrase-text').first().click();
+  await tap(shown(page, 'phrase-text').first());
   await stopAt('editor', t('packNeeded'));
   await page.getByTestId('source').fill('word '.repeat(101));
   await stopAt('too-long', t('sourceTooLong', { limit: 500 }));
-  await tap(t('cancel'));
+  await tapNamed(t('cancel'));
   await stopAt('discard', t('discardTitle'));
-  await tap(t('discard'));
+  await tapNamed(t('discard'));
 
-  await tap(t('back'));
+  await tapNamed(t('back'));
   await stopAt('collections', t('newPair'));
   await shown(page, 'collection-row').first().click({ delay: 800 });
   await page.getByRole('dialog').waitFor();
   await visit('delete-collection');
-  await tap(t('cancel'));
+  await tapNamed(t('cancel'));
 
-  await tap(t('settings'));
+  await tapNamed(t('settings'));
   await stopAt('settings', t('speechRate'));
-  await tap(t('checkVoices'));
+  await tapNamed(t('checkVoices'));
   await stopAt('voices', t('voiceMissing'));
-  await tap(t('back'));
-  await tap(t('about'));
+  await tapNamed(t('back'));
+  await tapNamed(t('about'));
   await stopAt('about', t('aboutPrivacyTitle'));
 }

@@ -1,39 +1,37 @@
 /** How long the device may take over a suggestion. */
 export const ANSWER_TIME_LIMIT_MS = 5000;
 
-/**
- * Runs one request for the latest text, after a pause in typing. A request that
- * has been overtaken finds its `isLatest()` false and must drop its answer.
- */
+/** Answers for the latest text alone: one that was overtaken is dropped. */
 export function createLatestRequest(
   pauseMs: number,
-  request: (text: string, isLatest: () => boolean) => Promise<void>,
+  request: (text: string) => Promise<string>,
+  onAnswer: (answer: { madeFor: string; text: string }) => void,
 ) {
-  let latest: { text: string; running: Promise<void> | null } | null = null;
+  let running: { madeFor: string } | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function cancel() {
     clearTimeout(timer);
-    latest = null;
+    running = null;
   }
 
-  /** Skips the pause, or asks again; joins a request that is under way. */
-  function runNow(): Promise<void> {
-    const mine = latest;
-    if (!mine) return Promise.resolve();
-    clearTimeout(timer);
-    mine.running ??= request(mine.text, () => latest === mine).finally(() => {
-      mine.running = null;
-    });
-    return mine.running;
-  }
-
-  function schedule(text: string) {
+  /** Joins a request for the same text. A failure is an empty answer. */
+  async function askNow(madeFor: string) {
+    if (madeFor === running?.madeFor) return;
     cancel();
-    latest = { text, running: null };
-    if (pauseMs === 0) void runNow();
-    else timer = setTimeout(runNow, pauseMs);
+    if (madeFor === '') return;
+    const mine = (running = { madeFor });
+    const text = await request(madeFor).catch(() => '');
+    if (mine !== running) return;
+    running = null;
+    onAnswer({ madeFor, text });
   }
 
-  return { schedule, runNow, cancel };
+  function askAfterPause(text: string) {
+    cancel();
+    if (pauseMs === 0) void askNow(text);
+    else if (text !== '') timer = setTimeout(() => askNow(text), pauseMs);
+  }
+
+  return { askNow, askAfterPause, cancel };
 }

@@ -1,21 +1,25 @@
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { Toast } from '@/components/ui/Toast';
 import { useApp } from '@/hooks/useApp';
 
-// Long enough to read it and reach its link.
-const SHOWN_MS = 8000;
-
 export function ToastHost() {
   const { toasts } = useApp();
   const toast = useStore(toasts, state => state.toast);
+  const screen = usePathname();
+
+  // A message is about the screen that it appeared on.
+  useEffect(() => toasts.hide, [screen, toasts]);
 
   useEffect(() => {
-    if (!toast) return undefined;
-    const timer = setTimeout(toasts.hide, SHOWN_MS);
+    if (!toast?.shownMs) return undefined;
+    const timer = setTimeout(toasts.hide, toast.shownMs);
     return () => clearTimeout(timer);
   }, [toast, toasts]);
 
-  return toast && <Toast {...toast} onClose={toasts.hide} />;
+  return (
+    toast && <Toast text={toast.text} link={toast.link} onClose={toasts.hide} />
+  );
 }

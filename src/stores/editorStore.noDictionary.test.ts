@@ -22,7 +22,7 @@ describe('with a Pinyin dictionary that fails to load', () => {
   ])('a phrase saves with the reading %j', async (typed, romanization) => {
     const editor = await startEditing({ pair: EN_ZH });
     await editor.suggest('Hello', '你好');
-    expect(editor.draft().readingOffer).toBeNull();
+    expect(editor.chip('reading')).toBeNull();
     editor.typeReading(typed);
     await expectSaves(editor, { translation: '你好', romanization });
   });

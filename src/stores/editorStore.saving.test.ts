@@ -128,7 +128,7 @@ test('a failed write keeps the input, and the next Save stores it once', async (
   const editor = await typedEverywhere(' a ');
   failStatement(editor.book.device, 0, { matching: /COMMIT/ });
   await editor.save();
-  expect(editor.state().phase).toBe('writeFailed');
+  expect(editor.state().step.after).toBe('failedWrite');
   expect(onScreen(editor)).toEqual([' a ', ' a ', ' a ']);
   await expectSaves(editor, { sourceText: 'a' });
 });
@@ -140,5 +140,5 @@ test.each([
   const editor = await startEditing({ saved: phrase('a') });
   await remove(editor.book);
   await editor.save();
-  expect(editor.state().phase).toBe('writeFailed');
+  expect(editor.state().step.after).toBe('failedWrite');
 });

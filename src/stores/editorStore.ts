@@ -1,27 +1,29 @@
 import { createStore } from 'zustand';
 
 import {
-  canSave,
+  answerFor,
   contentOf,
-  type Draft,
   openDraft,
-  readingLags,
-  textToRead,
-  translationLags,
+  questionFor,
+  suggestionFor,
+  translatedField,
 } from '@/phrasebook/draft/draft';
 import {
-  type DraftEvent,
-  nextDraft,
-  type UserEdit,
-} from '@/phrasebook/draft/nextDraft';
+  type EditorEvent,
+  type EditorState,
+  nextEditorState,
+} from '@/phrasebook/draft/editorState';
+import {
+  type Answer,
+  FIELD_NAMES,
+  type FieldName,
+} from '@/phrasebook/draft/field';
 import type { LanguagePair } from '@/phrasebook/languages';
 import type { PhraseContent } from '@/phrasebook/model';
 import { createReadingSuggester } from '@/romanization/readingSuggester';
 import type { Transliterator } from '@/romanization/Transliterator';
-import {
-  createTranslationSuggester,
-  type TranslationNotice,
-} from '@/translation/translationSuggester';
+import { createPackWatcher, type PackStatus } from '@/translation/packWatcher';
+import { createTranslationSuggester } from '@/translation/translationSuggester';
 import type { Translator } from '@/translation/Translator';
 
 interface Dependencies {
@@ -29,132 +31,116 @@ interface Dependencies {
   saved: PhraseContent | null;
   translator: Translator;
   transliterator: Transliterator;
-  persist(content: PhraseContent): Promise<void>;
+  save(content: PhraseContent): Promise<void>;
+  remove(): Promise<unknown>;
 }
 
-interface EditorState {
-  draft: Draft;
-  notice: TranslationNotice | null;
-  /** `catchingUp`: Save is waiting for a suggestion that lags behind its text. */
-  phase: 'editing' | 'catchingUp' | 'writing' | 'writeFailed' | 'done';
-}
+type TranslatedField = Exclude<FieldName, 'reading'>;
+
+/** For translating into each field, once the device has said. */
+export type Packs = Partial<Record<FieldName, PackStatus>>;
 
 export type EditorStore = ReturnType<typeof createEditorStore>;
 
-/** One opening of the editor. */
+/** One opening of the editor: asks and writes what its state calls for. */
 export function createEditorStore(dependencies: Dependencies) {
-  const { pair, saved, translator, transliterator, persist } = dependencies;
-  const store = createStore<EditorState>(() => ({
+  const { pair, saved, translator, transliterator } = dependencies;
+  const store = createStore<EditorState & { packs: Packs }>(() => ({
     draft: openDraft(pair, saved),
-    notice: null,
-    phase: 'editing',
+    step: { name: 'editing' },
+    packs: {},
   }));
-  const draft = () => store.getState().draft;
-  const isIn = (...phases: EditorState['phase'][]) =>
-    phases.includes(store.getState().phase);
 
-  /** Lets a waiting Save tell that it was called off. */
-  let holds = 0;
-  /** The source whose translation Save has already waited for in vain. */
-  let gaveUpOn: string | null = null;
+  const answering = (field: FieldName) => (answer: Answer) =>
+    dispatch({ type: 'answered', field, answer });
 
-  const translations = createTranslationSuggester({
-    translator,
-    pair,
-    onSuggestion: suggestion =>
-      dispatch({ type: 'translationArrived', suggestion }),
-    onNotice: notice => store.setState({ notice }),
-  });
-  const { readingSide } = draft();
-  const readings =
-    readingSide &&
-    createReadingSuggester(transliterator, readingSide.lang, suggestion =>
-      dispatch({ type: 'readingArrived', suggestion }),
+  function translatingInto(field: TranslatedField, direction: LanguagePair) {
+    const pack = createPackWatcher(translator, direction, status =>
+      packChecked(field, status),
     );
-
-  function dispatch(event: DraftEvent) {
-    const before = draft();
-    const after = nextDraft(before, event);
-    store.setState({ draft: after });
-    if (after.sourceText.clean !== before.sourceText.clean) {
-      gaveUpOn = null;
-      translations.sourceChanged(after.sourceText.clean);
-    }
-    if (textToRead(after) !== textToRead(before)) {
-      readings?.schedule(textToRead(after));
-    }
+    const onAnswer = answering(field);
+    return {
+      pack,
+      ...createTranslationSuggester(translator, direction, pack, onAnswer),
+    };
   }
 
-  /** Writes in the same turn as the last check, so no answer slips in between. */
-  async function catchUpAndWrite(): Promise<void> {
-    const holdsBefore = holds;
-    const source = draft().sourceText.clean;
-    if (translationLags(draft()) && gaveUpOn !== source) {
-      await translations.askNow();
-      if (holds !== holdsBefore) return;
-      if (translationLags(draft())) {
-        gaveUpOn = source;
-        store.setState({ phase: 'editing' });
-        return;
+  const { readingSide } = store.getState().draft;
+  const suggesters = {
+    translation: translatingInto('translation', pair),
+    sourceText: translatingInto('sourceText', {
+      firstLang: pair.secondLang,
+      secondLang: pair.firstLang,
+    }),
+    reading:
+      readingSide &&
+      createReadingSuggester(transliterator, readingSide, answering('reading')),
+  };
+
+  function askNow(field: FieldName) {
+    void suggesters[field]?.askNow(questionFor(store.getState().draft, field));
+  }
+
+  function packChecked(field: TranslatedField, status: PackStatus) {
+    const { draft, packs } = store.getState();
+    store.setState({ packs: { ...packs, [field]: status } });
+    const wasMissing = (packs[field] ?? status) !== status;
+    const hasFailed = answerFor(draft, field) && !suggestionFor(draft, field);
+    if (status === 'installed' && (wasMissing || hasFailed)) askNow(field);
+  }
+
+  function dispatch(event: EditorEvent) {
+    const before = store.getState();
+    const { draft, step } = nextEditorState(before, event);
+    store.setState({ draft, step });
+
+    for (const field of FIELD_NAMES) {
+      const question = questionFor(draft, field);
+      const wasEmptied = draft[field].clean === '' && before.draft[field].clean;
+      if (
+        question !== questionFor(before.draft, field) ||
+        (wasEmptied && !answerFor(draft, field))
+      ) {
+        suggesters[field]?.askAfterPause(question);
       }
     }
-    // A translation that lands meanwhile gives the reading a new text to follow.
-    let awaited: string | null = null;
-    while (readingLags(draft()) && awaited !== textToRead(draft())) {
-      awaited = textToRead(draft());
-      await readings?.runNow();
-      if (holds !== holdsBefore) return;
+
+    if (step === before.step) return;
+    if (step.name === 'awaitingTranslation') askNow(translatedField(draft));
+    if (step.name === 'awaitingReading') askNow('reading');
+    if (step.name === 'writing') {
+      const writing =
+        step.action === 'save'
+          ? dependencies.save(contentOf(draft))
+          : dependencies.remove();
+      writing.then(
+        () => dispatch({ type: 'written' }),
+        () => dispatch({ type: 'writeFailed' }),
+      );
     }
-    await finishWith(() => persist(contentOf(draft())));
   }
 
-  /** Calls off a Save that is still waiting, since the user has moved on. */
-  function holdSave() {
-    holds++;
-    if (isIn('catchingUp')) store.setState({ phase: 'editing' });
-  }
-
-  /** Ends the editor with a write, or leaves it as it was if that fails. */
-  async function finishWith(write: () => Promise<void>) {
-    if (isIn('writing', 'done')) return;
-    holdSave();
-    store.setState({ phase: 'writing' });
-    try {
-      await write();
-      store.setState({ phase: 'done' });
-    } catch {
-      store.setState({ phase: 'writeFailed' });
-    }
+  function checkPacks() {
+    const backwards = questionFor(store.getState().draft, 'sourceText');
+    void suggesters.translation.pack.check();
+    if (backwards !== '') void suggesters.sourceText.pack.check();
   }
 
   return {
     ...store,
-    finishWith,
-    holdSave,
-    checkPack: translations.checkPack,
-    downloadPack: translations.downloadPack,
+    dispatch,
+    checkPacks,
+    downloadPack: (field: TranslatedField) => suggesters[field].pack.download(),
 
     start() {
-      void translations.checkPack();
-      readings?.schedule(textToRead(draft()));
-    },
-
-    edit(event: UserEdit) {
-      const before = draft();
-      dispatch(event);
-      if (draft() !== before) holdSave();
-    },
-
-    async save() {
-      if (!isIn('editing', 'writeFailed') || !canSave(draft())) return;
-      store.setState({ phase: 'catchingUp' });
-      await catchUpAndWrite();
+      checkPacks();
+      askNow('reading');
     },
 
     stop() {
-      holdSave();
-      translations.stop();
-      readings?.cancel();
+      for (const field of FIELD_NAMES) suggesters[field]?.cancel();
+      suggesters.translation.pack.stop();
+      suggesters.sourceText.pack.stop();
     },
   };
 }

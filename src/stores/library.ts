@@ -18,11 +18,11 @@ export function createLibrary(storage: Storage, lastId: string | null = null) {
       return store;
     },
 
-    /** Skips the one already remembered, so that a launch writes nothing. */
+    /** Nobody asked for this write, so its failure is nobody's to hear of. */
     async rememberAsLast(id: string) {
       if (id === lastId) return;
-      await storage.settings.setLastCollection(id);
       lastId = id;
+      await storage.settings.setLastCollection(id).catch(() => (lastId = null));
     },
 
     async remove(id: string) {

@@ -3,6 +3,8 @@ import { createStore } from 'zustand';
 export interface ToastContent {
   text: string;
   link?: { label: string; onPress(): void };
+  /** Without it, the toast stays until it is no longer true. */
+  shownMs?: number;
 }
 
 export type ToastStore = ReturnType<typeof createToastStore>;

@@ -51,3 +51,9 @@ export function failStatement(
     if (place >= nth && place < nth + inARow) throw new Error('Injected fault');
   };
 }
+
+/** Makes each coming statement that matches take this long. Needs fake timers. */
+export function slowStatements(device, ms, matching = /COMMIT/) {
+  device.beforeStatement = sql =>
+    matching.test(sql) && new Promise(resume => setTimeout(resume, ms));
+}

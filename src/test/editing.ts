@@ -1,3 +1,4 @@
+import { suggestionFor } from '@/phrasebook/draft/draft';
 import { createEditorStore } from '@/stores/editorStore';
 
 import { loadBook } from './book';
@@ -6,13 +7,18 @@ export const wait = ms => jest.advanceTimersByTimeAsync(ms);
 
 /** A device call that hangs until the test answers or refuses it. */
 function heldCall(calls) {
-  return text =>
+  return (text, ...direction) =>
     new Promise((resolve, reject) => {
       const settle = how => async value => {
         how(value);
         await wait(0);
       };
-      calls.push({ text, answer: settle(resolve), refuse: settle(reject) });
+      calls.push({
+        text,
+        direction,
+        answer: settle(resolve),
+        refuse: settle(reject),
+      });
     });
 }
 
@@ -38,25 +44,31 @@ export async function openEditor(
     saved,
     translator,
     transliterator: { transliterate: heldCall(readings) },
-    persist: content =>
+    remove: () => book.store.remove(id),
+    save: content =>
       saved ? book.store.update(id, content) : book.store.add(content),
   });
   store.start();
   await wait(0);
 
-  const edit = type => text => store.edit({ type, text });
+  const type = field => text => store.dispatch({ type: 'typed', field, text });
+  const take = field => () => store.dispatch({ type: 'used', field });
   const editor = {
     ...{ book, store, translator, translations, readings, downloads },
     state: store.getState,
     draft: () => store.getState().draft,
-    typeSource: edit('sourceTyped'),
-    typeTranslation: edit('translationTyped'),
-    typeReading: edit('readingTyped'),
-    useTranslation: edit('translationUsed'),
-    useReading: edit('readingUsed'),
+    step: () => store.getState().step.name,
+    /** What the field's chip offers. */
+    chip: field => suggestionFor(editor.draft(), field)?.text ?? null,
+    typeSource: type('sourceText'),
+    typeTranslation: type('translation'),
+    typeReading: type('reading'),
+    useSource: take('sourceText'),
+    useTranslation: take('translation'),
+    useReading: take('reading'),
     /** Taps Save, without waiting for any answer that Save may wait for. */
     async save() {
-      void store.save();
+      store.dispatch({ type: 'save' });
       await wait(0);
     },
     /** Types a source, pauses, and has the device answer. */
@@ -86,6 +98,6 @@ export const savedPhrases = ({ book }) =>
 
 export async function expectSaves(editor, content) {
   await editor.save();
-  expect(editor.state().phase).toBe('done');
+  expect(editor.step()).toBe('closed');
   expect(await savedPhrases(editor)).toMatchObject([content]);
 }

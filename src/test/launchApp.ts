@@ -33,6 +33,7 @@ export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 export async function launchApp({
   collections = [],
   pairs = {},
+  answers,
   voices = [],
   locale = 'en-US',
   url = '/',
@@ -44,7 +45,7 @@ export async function launchApp({
   await storage.close();
 
   const standIns = {
-    translator: createTranslatorStandIn(pairs),
+    translator: createTranslatorStandIn(pairs, answers),
     transliterator: createTransliteratorStandIn(),
     narrator: createNarratorStandIn(voices),
   };
@@ -86,6 +87,17 @@ export async function tap(name, role = 'button') {
   await wait();
 }
 
+/** A finger's tap at a point, which anything around the control may take first. */
+export async function tapAt(name, point, role = 'button') {
+  const control = screen.getByRole(role, { name });
+  const event = { nativeEvent: { ...point, timestamp: Date.now() } };
+  for (let view = control; view; view = view.parent) {
+    if (view.props.onStartShouldSetResponderCapture?.(event)) return;
+  }
+  await fireEvent.press(control, event);
+  await wait();
+}
+
 export async function type(label, text) {
   await fireEvent.changeText(field(label), text);
   await wait();
@@ -104,3 +116,5 @@ export const listed = () =>
     .queryAllByHintText('Edits this phrase')
     .filter(({ type }) => type === 'Text')
     .map(text => text.props.children);
+
+export const editPhrase = source => tap(source);

@@ -5,12 +5,12 @@ import type { Connection, SqlValue } from '@/db/Connection';
 
 /**
  * A storage device over Node's real SQLite. `file()` is the connection last
- * opened, for looking behind the app. Set `beforeStatement` to watch or fail SQL.
+ * opened, for looking behind the app. Set `beforeStatement` to watch, delay or fail SQL.
  */
 export function createSqliteDevice(path = ':memory:') {
   let database: DatabaseSync;
   const device = {
-    beforeStatement: (_sql: string) => {},
+    beforeStatement: (_sql: string): unknown => undefined,
     randomBytes,
     file: () => database,
     async connect(): Promise<Connection> {
@@ -19,22 +19,20 @@ export function createSqliteDevice(path = ':memory:') {
         enableForeignKeyConstraints: false,
       });
       database = opened;
-      const prepare = (sql: string) => {
-        device.beforeStatement(sql);
+      async function prepare(sql: string) {
+        await device.beforeStatement(sql);
         return opened.prepare(sql);
-      };
+      }
       return {
         async execAsync(sql) {
-          device.beforeStatement(sql);
+          await device.beforeStatement(sql);
           opened.exec(sql);
         },
         runAsync: async (sql, values) => ({
-          changes: Number(prepare(sql).run(...values).changes),
+          changes: Number((await prepare(sql)).run(...values).changes),
         }),
         getAllAsync: async <Row>(sql: string, values: SqlValue[]) =>
-          prepare(sql)
-            .all(...values)
-            .map(row => ({ ...row }) as Row),
+          (await prepare(sql)).all(...values).map(row => ({ ...row }) as Row),
         closeAsync: async () => opened.close(),
       };
     },

@@ -1,10 +1,13 @@
 import type { StorageDevice } from '@/db/openStorage';
 import type { LangCode } from '@/phrasebook/languages';
+import type { PhraseContent } from '@/phrasebook/model';
 
 import { openOrThrow } from './openOrThrow';
 
 export interface SeededCollection {
   pair: [LangCode, LangCode];
+  /** Manual translations and suggested readings, unless it says otherwise. */
+  origins?: Partial<PhraseContent>;
   phrases: readonly (readonly [string, string, (string | null)?])[];
 }
 
@@ -15,7 +18,7 @@ export async function seed(
 ) {
   const storage = await openOrThrow(device);
 
-  for (const [index, { pair, phrases }] of collections.entries()) {
+  for (const [index, { pair, origins, phrases }] of collections.entries()) {
     const [firstLang, secondLang] = pair;
     const id = await storage.collections.findOrCreate({
       firstLang,
@@ -29,6 +32,7 @@ export async function seed(
         romanization,
         translationOrigin: 'manual',
         romanizationOrigin: romanization === null ? 'none' : 'suggested',
+        ...origins,
       });
     }
   }

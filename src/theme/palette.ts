@@ -8,6 +8,7 @@ export const palette = {
   outline: '#C3C9D5',
   // Dark enough for text on a card, which the usual #DC2626 is not.
   danger: '#B91C1C',
+  warning: '#92400E',
   success: '#166534',
   clear: 'transparent',
   scrim: 'rgba(10, 18, 40, 0.44)',

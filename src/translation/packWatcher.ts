@@ -10,7 +10,9 @@ const POLL_MS = 3000;
 /** How a missing pack stands: not asked for, or how its download went. */
 type Missing = 'needsPack' | 'downloading' | 'downloadFailed' | 'noScreen';
 
-export type PackStatus = Availability | Missing | 'unavailable';
+export type PackStatus = Availability | Missing;
+
+export type PackWatcher = ReturnType<typeof createPackWatcher>;
 
 /** Knows whether a pair can be translated, and watches for a missing pack. */
 export function createPackWatcher(
@@ -25,7 +27,7 @@ export function createPackWatcher(
   let isStopped = false;
 
   function report() {
-    onStatus(known === 'needsPack' ? missing : (known ?? 'unavailable'));
+    if (known) onStatus(known === 'needsPack' ? missing : known);
   }
 
   async function askDevice() {

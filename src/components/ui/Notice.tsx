@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { glyph, space } from '@/theme/metrics';
@@ -8,16 +9,21 @@ import { palette } from '@/theme/palette';
 import { useAnnouncement } from './useAnnouncement';
 import { Wording } from './Wording';
 
+const TONES = {
+  info: { Icon: Info, color: palette.quietInk },
+  warning: { Icon: TriangleAlert, color: palette.warning },
+  error: { Icon: CircleAlert, color: palette.danger },
+};
+
 interface NoticeProps {
   text: string;
-  isError?: boolean;
+  tone?: keyof typeof TONES;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Notice({ text, isError = false, style }: NoticeProps) {
+export function Notice({ text, tone = 'info', style }: NoticeProps) {
   const announced = useAnnouncement(text);
-  const color = isError ? palette.danger : palette.quietInk;
-  const Icon = isError ? CircleAlert : Info;
+  const { Icon, color } = TONES[tone];
   return (
     <View style={[styles.row, style]}>
       <View>

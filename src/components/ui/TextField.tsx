@@ -1,4 +1,11 @@
-import { useState } from 'react';
+import {
+  type ComponentRef,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import {
   Platform,
   StyleSheet,
@@ -24,25 +31,45 @@ const MAX_HEIGHT = 168;
 const GROWS_IN_BROWSER: object =
   Platform.OS === 'web' ? { fieldSizing: 'content' } : {};
 
+export interface TextFieldHandle {
+  selectAllIfFocused(): void;
+}
+
 export interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextFieldHandle>;
   label: string;
   language: string;
   variant?: TextVariant;
   error?: string | null;
   counter?: string | null;
+  /** A button inside the box. */
+  atEnd?: ReactNode;
 }
 
 export function TextField({
+  ref,
   label,
   language,
   variant = 'body',
   error,
   counter,
+  atEnd,
   onFocus,
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const written = inLanguage(language, variant);
+
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  useImperativeHandle(ref, () => ({
+    selectAllIfFocused() {
+      const field = input.current;
+      if (!field || !isFocused) return;
+      if ('select' in field) (field as { select(): void }).select();
+      else field.setSelection(0, inputProps.value?.length ?? 0);
+    },
+  }));
+
   return (
     <View>
       <EdgeLabel text={label} />
@@ -56,6 +83,7 @@ export function TextField({
         <TextInput
           {...inputProps}
           {...written}
+          ref={input}
           multiline
           aria-label={label}
           placeholderTextColor={palette.quietInk}
@@ -71,10 +99,11 @@ export function TextField({
           }}
           onBlur={() => setIsFocused(false)}
         />
+        {atEnd}
       </View>
       {!!counter && (
         <View style={styles.footer}>
-          {!!error && <Notice isError text={error} style={styles.error} />}
+          {!!error && <Notice tone="error" text={error} style={styles.error} />}
           <Wording
             variant="caption"
             color={error ? palette.danger : palette.quietInk}

@@ -126,8 +126,16 @@ export const ar: Catalog<'zero' | 'one' | 'two' | 'few' | 'many'> = {
     // A slash would join the numbers into one left-to-right run.
     characterCount: '{count} من {limit}',
     use: 'استخدام',
+    useSource: 'استخدام العبارة المقترحة',
     useTranslation: 'استخدام الترجمة المقترحة',
     useReading: 'استخدام النقل الحرفي المقترح',
+    suggested: 'نص مقترح',
+    checkSource: 'تغيّرت الترجمة. راجع العبارة',
+    checkTranslation: 'تغيّرت العبارة. راجع الترجمة',
+    checkReading: 'تغيّر النص. راجع النقل الحرفي',
+    saveAgainToKeep: 'لم يتم الحفظ. احفظ مرة أخرى لإبقاء النص كما هو',
+    noReadingTooLong: 'لا يوجد نقل حرفي: سيكون طويلًا جدًا',
+    noReadingMade: 'يتعذّر إنشاء نقل حرفي لهذا النص',
     readingMayBeOff: 'قد يحتاج إلى تصحيح',
     translationUnsupported:
       'الترجمة التلقائية غير متاحة لزوج اللغات هذا على هذا الجهاز',

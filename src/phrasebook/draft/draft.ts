@@ -1,24 +1,20 @@
-import { isChinese, type LanguagePair } from '../languages';
+import type { LanguagePair } from '../languages';
 import type { PhraseContent } from '../model';
 import { fitsField, isTooLong } from '../phraseText';
 import { type ReadingSide, readingSideOf } from '../readingSide';
-import { type Field, fieldOf, type Suggestion } from './field';
-import { blankReading, type ReadingField, storedReading } from './readingField';
 import {
-  BLANK_TRANSLATION,
-  storedTranslation,
-  type TranslationField,
-} from './translationField';
+  type Answer,
+  blankField,
+  type Field,
+  type FieldName,
+  storedField,
+} from './field';
 
-export interface Draft {
+export interface Draft extends Record<FieldName, Field> {
   saved: PhraseContent | null;
   readingSide: ReadingSide | null;
-  sourceText: Field;
-  translation: TranslationField;
-  reading: ReadingField;
-  /** What the chips offer. Each is always for the text now on screen. */
-  translationOffer: Suggestion | null;
-  readingOffer: Suggestion | null;
+  /** The last answer for each field, which may be for an earlier text. */
+  answers: Partial<Record<FieldName, Answer>>;
 }
 
 export function openDraft(
@@ -26,35 +22,62 @@ export function openDraft(
   saved: PhraseContent | null,
 ): Draft {
   const readingSide = readingSideOf(pair);
-  const blank = blankReading(!!readingSide && isChinese(readingSide.lang));
-  return {
+  const readText = saved && readingSide ? saved[readingSide.field] : '';
+  // Pinyin is good enough to fill a blank field; rougher readings wait for Use.
+  const reading = blankField(readingSide?.isPinyin ?? false, readText);
+  const draft = {
     saved,
     readingSide,
-    sourceText: fieldOf(saved?.sourceText ?? ''),
-    translation: saved ? storedTranslation(saved) : BLANK_TRANSLATION,
-    reading:
-      saved && readingSide
-        ? storedReading(saved, saved[readingSide.field], blank)
-        : blank,
-    translationOffer: null,
-    readingOffer: null,
+    answers: {},
+    sourceText: blankField(false),
+    translation: blankField(true),
+    reading,
+  };
+  if (!saved) return draft;
+
+  const { sourceText, translation, romanization } = saved;
+  const readingOrigin =
+    saved.romanizationOrigin === 'suggested' ? 'machine' : 'edited';
+  return {
+    ...draft,
+    sourceText: storedField(sourceText, 'manual', translation),
+    translation: storedField(translation, saved.translationOrigin, sourceText),
+    reading: romanization
+      ? storedField(romanization, readingOrigin, readText)
+      : reading,
   };
 }
 
-/** The text that the reading belongs to; empty when the pair has no readings. */
-export function textToRead(draft: Draft): string {
+/** The text that a field translates or reads. */
+export function basisOf(draft: Draft, name: FieldName): string {
+  if (name === 'sourceText') return draft.translation.clean;
+  if (name === 'translation') return draft.sourceText.clean;
   return draft.readingSide ? draft[draft.readingSide.field].clean : '';
 }
 
-/** Whether the field holds a machine translation of an earlier source. */
-export function translationLags({ translation, sourceText }: Draft): boolean {
-  const { follows, taken } = translation;
-  return follows && taken !== null && taken.madeFor !== sourceText.clean;
+/** Translation runs backwards while the user has written no source. */
+export function translatedField({ sourceText }: Draft) {
+  return sourceText.clean === '' || sourceText.follows
+    ? 'sourceText'
+    : 'translation';
 }
 
-/** Whether an answer yet to come would change the reading. */
-export function readingLags(draft: Draft): boolean {
-  return draft.reading.follows && draft.reading.madeFor !== textToRead(draft);
+/** The text that a field wants an answer for; empty if it wants none. */
+export function questionFor(draft: Draft, name: FieldName): string {
+  const isAsked = name === 'reading' || name === translatedField(draft);
+  return isAsked ? basisOf(draft, name) : '';
+}
+
+/** The answer for the text now on screen, once it has come. */
+export function answerFor(draft: Draft, name: FieldName): Answer | null {
+  const answer = draft.answers[name];
+  return answer?.madeFor === questionFor(draft, name) ? answer : null;
+}
+
+/** What the field's chip offers. */
+export function suggestionFor(draft: Draft, name: FieldName): Answer | null {
+  const answer = answerFor(draft, name);
+  return answer && fitsField(answer.text) ? answer : null;
 }
 
 export function hasChanges(draft: Draft): boolean {
@@ -74,11 +97,13 @@ export function canSave({ sourceText, translation, reading }: Draft): boolean {
 }
 
 export function contentOf(draft: Draft): PhraseContent {
+  const { sourceText, translation, reading } = draft;
+  const readingOrigin = reading.origin === 'machine' ? 'suggested' : 'edited';
   return {
-    sourceText: draft.sourceText.clean,
-    translation: draft.translation.clean,
-    romanization: draft.reading.clean || null,
-    translationOrigin: draft.translation.origin,
-    romanizationOrigin: draft.reading.origin,
+    sourceText: sourceText.clean,
+    translation: translation.clean,
+    romanization: reading.clean || null,
+    translationOrigin: translation.origin,
+    romanizationOrigin: reading.clean ? readingOrigin : 'none',
   };
 }

@@ -1,91 +1,76 @@
-import { type Draft, readingLags, textToRead } from './draft';
-import { fieldOf, type Suggestion } from './field';
-import { blankReading, takenReading, typedReading } from './readingField';
+import { fitsField } from '../phraseText';
+import { basisOf, type Draft, questionFor, suggestionFor } from './draft';
 import {
-  BLANK_TRANSLATION,
-  takenTranslation,
-  typedTranslation,
-} from './translationField';
-
-export type UserEdit =
-  | { type: 'sourceTyped' | 'translationTyped' | 'readingTyped'; text: string }
-  | { type: 'translationUsed' | 'readingUsed' };
+  type Answer,
+  blankField,
+  FIELD_NAMES,
+  type FieldName,
+  suggestedField,
+  typedField,
+} from './field';
+import { isBehind } from './staleness';
 
 export type DraftEvent =
-  | UserEdit
-  | { type: 'translationArrived'; suggestion: Suggestion }
-  /** Empty text means that there is no reading to suggest. */
-  | { type: 'readingArrived'; suggestion: Suggestion };
+  | { type: 'typed'; field: FieldName; text: string }
+  | { type: 'used'; field: FieldName }
+  | { type: 'answered'; field: FieldName; answer: Answer };
 
-/** Returns `draft` itself when a field reports the text that it already held. */
+/** Returns `draft` itself for an event that changes nothing. */
 export function nextDraft(draft: Draft, event: DraftEvent): Draft {
-  const next = applyEvent(draft, event);
-  return textToRead(next) === textToRead(draft)
-    ? next
-    : { ...next, readingOffer: null };
+  return FIELD_NAMES.reduce(withoutOrphan, applyEvent(draft, event));
 }
 
 function applyEvent(draft: Draft, event: DraftEvent): Draft {
-  const { sourceText, translation, reading, translationOffer, readingOffer } =
-    draft;
   switch (event.type) {
-    case 'sourceTyped':
-      return event.text === sourceText.typed
-        ? draft
-        : withSource(draft, event.text);
-    case 'translationTyped':
-      return event.text === translation.typed
-        ? draft
-        : { ...draft, translation: typedTranslation(translation, event.text) };
-    case 'readingTyped':
-      return event.text === reading.typed
-        ? draft
-        : { ...draft, reading: typedReading(reading, event.text) };
-    case 'translationUsed':
-      return translationOffer
-        ? { ...draft, translation: takenTranslation(translationOffer) }
-        : draft;
-    case 'readingUsed':
-      return readingOffer
-        ? { ...draft, reading: takenReading(readingOffer) }
-        : draft;
-    case 'translationArrived':
-      return withTranslationOffer(draft, event.suggestion);
-    case 'readingArrived':
-      return withReadingOffer(draft, event.suggestion);
+    case 'typed':
+      return withTyping(draft, event.field, event.text);
+    case 'used': {
+      const suggestion = suggestionFor(draft, event.field);
+      return suggestion ? withTaken(draft, event.field, suggestion) : draft;
+    }
+    case 'answered':
+      return withAnswer(draft, event.field, event.answer);
   }
 }
 
-function withSource(draft: Draft, typed: string): Draft {
-  const sourceText = fieldOf(typed);
-  if (sourceText.clean === draft.sourceText.clean) {
-    return { ...draft, sourceText };
-  }
-  const dropsFill = sourceText.clean === '' && draft.translation.follows;
+function withTyping(draft: Draft, name: FieldName, text: string): Draft {
+  const before = draft[name];
+  if (text === before.typed) return draft;
+  const field = typedField(before, text, basisOf(draft, name));
+  // A reading that is stored as suggested always follows its text.
+  const isStillSuggested = name === 'reading' && field.origin === 'machine';
   return {
     ...draft,
-    sourceText,
-    translation: dropsFill ? BLANK_TRANSLATION : draft.translation,
-    translationOffer: null,
+    [name]: isStillSuggested
+      ? { ...suggestedField(field.taken!), typed: text }
+      : field,
   };
 }
 
-function withTranslationOffer(draft: Draft, offer: Suggestion): Draft {
-  if (offer.madeFor !== draft.sourceText.clean) return draft;
-  const { translation } = draft;
-  return {
-    ...draft,
-    translationOffer: offer,
-    translation: translation.follows ? takenTranslation(offer) : translation,
-  };
+function withTaken(draft: Draft, name: FieldName, suggestion: Answer): Draft {
+  const next = { ...draft, [name]: suggestedField(suggestion) };
+  if (name !== 'sourceText') return next;
+  // The translation is now the original, and the user's own.
+  const { typed } = draft.translation;
+  const translation = typedField(blankField(false), typed, suggestion.text);
+  return { ...next, translation };
 }
 
-function withReadingOffer(draft: Draft, offer: Suggestion): Draft {
-  if (offer.madeFor !== textToRead(draft)) return draft;
-  const readingOffer = offer.text === '' ? null : offer;
-  if (!readingLags(draft)) return { ...draft, readingOffer };
-  const reading = readingOffer
-    ? takenReading(readingOffer)
-    : { ...blankReading(true), madeFor: offer.madeFor };
-  return { ...draft, readingOffer, reading };
+function withAnswer(draft: Draft, name: FieldName, answer: Answer): Draft {
+  const { madeFor, text } = answer;
+  if (madeFor === '' || madeFor !== questionFor(draft, name)) return draft;
+  const next = { ...draft, answers: { ...draft.answers, [name]: answer } };
+  if (!isBehind(draft, name)) return next;
+  if (fitsField(text)) return withTaken(next, name, answer);
+  // A translation stays for the user to judge. A reading is optional, so it goes.
+  const { taken } = draft.reading;
+  return name === 'reading'
+    ? { ...next, reading: { ...blankField(true, madeFor), taken } }
+    : next;
+}
+
+/** A fill goes with the text that it was made from. */
+function withoutOrphan(draft: Draft, name: FieldName): Draft {
+  if (!isBehind(draft, name) || basisOf(draft, name) !== '') return draft;
+  return { ...draft, [name]: blankField(name !== 'sourceText') };
 }

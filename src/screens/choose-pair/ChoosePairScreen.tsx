@@ -37,7 +37,9 @@ export default function ChoosePairScreen() {
           isInvalid={form.isSameLanguage}
           onChange={form.setSecondLang}
         />
-        {form.isSameLanguage && <Notice isError text={t('sameLanguage')} />}
+        {form.isSameLanguage && (
+          <Notice tone="error" text={t('sameLanguage')} />
+        )}
         <ActionButton
           testID="continue"
           label={t('continue')}

@@ -1,9 +1,9 @@
 import { getLocales } from 'expo-localization';
 import { useRouter } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useApp } from '@/hooks/useApp';
-import { useSaveFailureToast } from '@/hooks/useSaveFailureToast';
+import { useWrite } from '@/hooks/useWrite';
 import { phraseLanguageFor } from '@/i18n/localeChoice';
 import { paths } from '@/navigation/paths';
 import type { LangCode } from '@/phrasebook/languages';
@@ -11,25 +11,19 @@ import type { LangCode } from '@/phrasebook/languages';
 export function useChoosePair() {
   const { library } = useApp();
   const router = useRouter();
-  const showSaveFailure = useSaveFailureToast();
+  const write = useWrite();
   const [firstLang, setFirstLang] = useState(() =>
     phraseLanguageFor(getLocales()[0].languageTag),
   );
   const [secondLang, setSecondLang] = useState<LangCode | null>(null);
-  const isOpening = useRef(false);
 
   const isSameLanguage = firstLang === secondLang;
   const pair = secondLang && !isSameLanguage ? { firstLang, secondLang } : null;
 
-  async function openPair() {
-    if (!pair || isOpening.current) return;
-    isOpening.current = true;
-    try {
-      router.replace(paths.phraseList(await library.findOrCreate(pair)));
-    } catch {
-      isOpening.current = false;
-      showSaveFailure();
-    }
+  function openPair() {
+    if (!pair) return;
+    const open = (id: string) => router.replace(paths.phraseList(id));
+    write(library.findOrCreate(pair).then(open));
   }
 
   return {

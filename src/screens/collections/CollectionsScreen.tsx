@@ -78,7 +78,7 @@ function CollectionsBody() {
           onKeep={() => setDoomed(null)}
           onDestroy={() => {
             setDoomed(null);
-            void remove(doomed.id);
+            remove(doomed.id);
           }}
         />
       )}

@@ -2,12 +2,12 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import { useApp } from '@/hooks/useApp';
-import { useSaveFailureToast } from '@/hooks/useSaveFailureToast';
+import { useWrite } from '@/hooks/useWrite';
 import type { CountedCollection } from '@/phrasebook/model';
 
 export function useCollections() {
   const { library } = useApp();
-  const showSaveFailure = useSaveFailureToast();
+  const write = useWrite();
   const [collections, setCollections] = useState<
     CountedCollection[] | 'loading' | 'failed'
   >('loading');
@@ -21,6 +21,6 @@ export function useCollections() {
   return {
     collections,
     reload,
-    remove: (id: string) => library.remove(id).then(reload, showSaveFailure),
+    remove: (id: string) => write(library.remove(id).then(reload)),
   };
 }

@@ -1,17 +1,16 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ScrollingBody } from '@/components/layout/ScrollingBody';
 import { useMessages } from '@/i18n/useMessages';
-import { isChinese, type LanguagePair } from '@/phrasebook/languages';
+import { fieldHoldingSave } from '@/phrasebook/draft/staleness';
+import type { LanguagePair } from '@/phrasebook/languages';
 import { readingTagOf } from '@/phrasebook/readingSide';
 import type { EditorStore } from '@/stores/editorStore';
 
-import { LimitedField } from './LimitedField';
-import { OfferSlot } from './OfferSlot';
-import { SuggestionChip } from './SuggestionChip';
-import { TranslationStatus } from './TranslationStatus';
+import { DraftField } from './DraftField';
+import { DraftSpeaker } from './DraftSpeaker';
 import { useFocusedInView } from './useFocusedInView';
 
 interface DraftFieldsProps {
@@ -21,96 +20,55 @@ interface DraftFieldsProps {
 }
 
 export function DraftFields({ editor, pair, children }: DraftFieldsProps) {
-  const { t, languageName } = useMessages();
-  const { draft, notice } = useStore(editor);
-  const { readingSide, translationOffer, readingOffer } = draft;
+  const { t } = useMessages();
+  const { readingSide, saved } = editor.getState().draft;
   const { scroller, blockProps, reveal } = useFocusedInView();
 
+  const fieldToCheck = useStore(editor, ({ draft, step }) =>
+    step.name === 'confirming' ? fieldHoldingSave(draft) : undefined,
+  );
+  useEffect(() => {
+    if (fieldToCheck) reveal(fieldToCheck);
+  }, [fieldToCheck, reveal]);
+
   return (
-    <ScrollingBody {...scroller}>
-      <View {...blockProps('source')}>
-        <LimitedField
-          testID="source"
-          label={t('sourceLabel', { language: languageName(pair.firstLang) })}
-          language={pair.firstLang}
-          field={draft.sourceText}
-          tooLong="sourceTooLong"
-          autoFocus={!draft.saved}
-          onFocus={() => reveal('source')}
-          onChangeText={text => editor.edit({ type: 'sourceTyped', text })}
+    <ScrollingBody {...scroller} contentContainerStyle={styles.form}>
+      <View {...blockProps('sourceText')}>
+        <DraftField
+          editor={editor}
+          field="sourceText"
+          lang={pair.firstLang}
+          autoFocus={!saved}
+          onFocus={() => reveal('sourceText')}
         />
       </View>
-
       <View {...blockProps('translation')}>
-        <LimitedField
-          testID="translation"
-          label={t('translationLabel', {
-            language: languageName(pair.secondLang),
-          })}
-          language={pair.secondLang}
-          field={draft.translation}
-          tooLong="translationTooLong"
+        <DraftField
+          editor={editor}
+          field="translation"
+          lang={pair.secondLang}
+          atEnd={<DraftSpeaker editor={editor} lang={pair.secondLang} />}
           onFocus={() => reveal('translation')}
-          onChangeText={text => editor.edit({ type: 'translationTyped', text })}
         />
-        <OfferSlot>
-          {translationOffer ? (
-            <SuggestionChip
-              testID="use-translation"
-              label={t('useTranslation')}
-              text={translationOffer.text}
-              language={pair.secondLang}
-              isInUse={translationOffer.text === draft.translation.clean}
-              onUse={() => editor.edit({ type: 'translationUsed' })}
-            />
-          ) : (
-            notice && (
-              <TranslationStatus
-                notice={notice}
-                onDownload={editor.downloadPack}
-              />
-            )
-          )}
-        </OfferSlot>
       </View>
-
       {readingSide && (
         <View {...blockProps('reading')}>
-          <LimitedField
-            testID="romanization"
-            label={t('readingLabel', {
-              language: languageName(readingSide.lang),
-            })}
-            placeholder={t('readingPlaceholder')}
+          <DraftField
+            editor={editor}
+            field="reading"
+            lang={readingSide.lang}
             language={readingTagOf(readingSide)}
-            variant="typedReading"
-            field={draft.reading}
-            tooLong="readingTooLong"
+            placeholder={t('readingPlaceholder')}
             autoCapitalize="none"
             autoCorrect={false}
             onFocus={() => reveal('reading')}
-            onChangeText={text => editor.edit({ type: 'readingTyped', text })}
           />
-          <OfferSlot>
-            {readingOffer && (
-              <SuggestionChip
-                testID="use-romanization"
-                label={t('useReading')}
-                text={readingOffer.text}
-                language={readingTagOf(readingSide)}
-                variant="typedReading"
-                caveat={
-                  isChinese(readingSide.lang) ? null : t('readingMayBeOff')
-                }
-                isInUse={readingOffer.text === draft.reading.clean}
-                onUse={() => editor.edit({ type: 'readingUsed' })}
-              />
-            )}
-          </OfferSlot>
         </View>
       )}
-
       {children}
     </ScrollingBody>
   );
 }
+
+// The room for hints sets the fields apart.
+const styles = StyleSheet.create({ form: { gap: 0 } });

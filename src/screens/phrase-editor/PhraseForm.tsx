@@ -1,5 +1,7 @@
+import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Page } from '@/components/layout/Page';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -8,18 +10,34 @@ import { GlyphButton } from '@/components/ui/GlyphButton';
 import { Notice } from '@/components/ui/Notice';
 import { useMessages } from '@/i18n/useMessages';
 import { canSave } from '@/phrasebook/draft/draft';
+import { openQuestion } from '@/phrasebook/draft/editorState';
 import { MAX_BAR_TEXT_SCALE, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
-import { DeletePhrase } from './DeletePhrase';
 import { DraftFields } from './DraftFields';
 import { type EditorSubject, usePhraseEditor } from './usePhraseEditor';
+
+const QUESTIONS = {
+  delete: {
+    title: 'deletePhraseTitle',
+    detail: 'cannotBeUndone',
+    keep: 'cancel',
+  },
+  discard: {
+    title: 'discardTitle',
+    detail: 'discardDetail',
+    keep: 'keepEditing',
+  },
+} as const;
 
 /** Save, Cancel and a failure stay at the top, where no keyboard covers them. */
 export function PhraseForm({ subject }: { subject: EditorSubject }) {
   const { t } = useMessages();
-  const { editor, draft, phase, cancel, remove, discardQuestion } =
-    usePhraseEditor(subject);
+  const editor = usePhraseEditor(subject);
+  const step = useStore(editor, state => state.step);
+  const isComplete = useStore(editor, state => canSave(state.draft));
+  const question = openQuestion(step);
+  const isWriting = step.name === 'writing';
 
   return (
     <Page
@@ -31,34 +49,44 @@ export function PhraseForm({ subject }: { subject: EditorSubject }) {
           icon={X}
           label={t('cancel')}
           color={palette.ink}
-          onPress={cancel}
+          disabled={isWriting}
+          onPress={() => editor.dispatch({ type: 'leave' })}
         />
       }
       atEnd={
         <ActionButton
           testID="save"
           label={t('save')}
-          disabled={!canSave(draft)}
-          busy={phase === 'catchingUp'}
+          disabled={!isComplete}
+          busy={step.name !== 'editing' && step.name !== 'confirming'}
           maxTextScale={MAX_BAR_TEXT_SCALE}
           style={styles.save}
-          onPress={editor.save}
+          onPress={() => editor.dispatch({ type: 'save' })}
         />
       }
     >
-      {phase === 'writeFailed' && (
-        <Notice isError text={t('saveFailed')} style={styles.failure} />
+      {step.name === 'editing' && step.after === 'failedWrite' && (
+        <Notice tone="error" text={t('saveFailed')} style={styles.failure} />
       )}
       <DraftFields editor={editor} pair={subject.collection}>
-        {remove && <DeletePhrase onConfirm={remove} />}
+        {subject.saved && (
+          <ActionButton
+            kind="caution"
+            icon={Trash}
+            label={t('deletePhrase')}
+            disabled={isWriting}
+            onPress={() => editor.dispatch({ type: 'delete' })}
+          />
+        )}
       </DraftFields>
-      {discardQuestion && (
+      {question && (
         <ConfirmDialog
-          title={t('discardTitle')}
-          detail={t('discardDetail')}
-          keepLabel={t('keepEditing')}
-          destroyLabel={t('discard')}
-          {...discardQuestion}
+          title={t(QUESTIONS[question].title)}
+          detail={t(QUESTIONS[question].detail)}
+          keepLabel={t(QUESTIONS[question].keep)}
+          destroyLabel={t(question)}
+          onKeep={() => editor.dispatch({ type: 'decline' })}
+          onDestroy={() => editor.dispatch({ type: 'confirm' })}
         />
       )}
     </Page>

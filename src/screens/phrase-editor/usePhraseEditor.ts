@@ -27,49 +27,31 @@ export function usePhraseEditor({ store, collection, saved }: EditorSubject) {
       saved,
       translator,
       transliterator,
-      persist: content =>
+      save: content =>
         saved ? store.update(saved.id, content) : store.add(content),
+      remove: async () => saved && store.remove(saved.id),
     }),
   );
-  const state = useStore(editor);
-  const isDone = state.phase === 'done';
 
   useEffect(() => {
     editor.start();
     return editor.stop;
   }, [editor]);
-  useAppStateChange('active', editor.checkPack);
+  useAppStateChange('active', editor.checkPacks);
 
-  const listPath = paths.phraseList(collection.id);
+  const isClosed = useStore(editor, ({ step }) => step.name === 'closed');
   useEffect(() => {
-    if (isDone) router.dismissTo(listPath);
-  }, [isDone, router, listPath]);
+    if (isClosed) router.dismissTo(paths.phraseList(collection.id));
+  }, [isClosed, router, collection]);
 
-  // Cancel, system back and swipe back all end up here.
-  const [blockedExit, setBlockedExit] = useState<(() => void) | null>(null);
-  const [isDiscarding, setIsDiscarding] = useState(false);
-  usePreventRemove(
-    hasChanges(state.draft) && !isDone && !isDiscarding,
-    ({ repeat }) => {
-      editor.holdSave();
-      setBlockedExit(() => repeat);
-    },
+  // System back and swipe back then act as Cancel does.
+  const hasWorkToLose = useStore(
+    editor,
+    ({ draft, step }) => hasChanges(draft) || step.name === 'writing',
+  );
+  usePreventRemove(hasWorkToLose && !isClosed, () =>
+    editor.dispatch({ type: 'leave' }),
   );
 
-  return {
-    ...state,
-    editor,
-    cancel: () => router.dismissTo(listPath),
-    remove: saved && (() => editor.finishWith(() => store.remove(saved.id))),
-    discardQuestion:
-      blockedExit && !isDiscarding
-        ? {
-            onKeep: () => setBlockedExit(null),
-            onDestroy() {
-              setIsDiscarding(true);
-              blockedExit();
-            },
-          }
-        : null,
-  };
+  return editor;
 }

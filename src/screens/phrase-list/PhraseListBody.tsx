@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { GlyphButton } from '@/components/ui/GlyphButton';
+import { useSpeak } from '@/hooks/useSpeak';
 import { useMessages } from '@/i18n/useMessages';
 import { paths } from '@/navigation/paths';
 import type { Collection } from '@/phrasebook/model';
@@ -19,7 +20,6 @@ import { OrderedPhrases } from './OrderedPhrases';
 import type { RowContext } from './PhraseRow';
 import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
-import { usePhraseSpeech } from './usePhraseSpeech';
 
 interface PhraseListBodyProps {
   store: CollectionStore;
@@ -32,7 +32,7 @@ export function PhraseListBody({ store, collection }: PhraseListBodyProps) {
   const { bottom } = useSafeAreaInsets();
   const showsResults = useStore(store, state => isSearching(state.query));
   const isEmpty = useStore(store, state => state.phrases.length === 0);
-  const speak = usePhraseSpeech(collection.secondLang);
+  const speak = useSpeak(collection.secondLang);
 
   const rows = useMemo<RowContext>(
     () => ({

@@ -81,6 +81,19 @@ describe('order', () => {
     expect(alerts()).toEqual(["Couldn't save. Try again"]);
   });
 
+  test.each([
+    ['the retry succeeds', () => screenReaderAction(handle(3), 'moveUp')],
+    ['the user moves on', () => tap('Settings')],
+  ])('the failure shows until %s', async (_, next) => {
+    const app = await launchApp({ collections: [numbered(3)] });
+    failStatement(app.sqlite, 0, { matching: /COMMIT/ });
+    await screenReaderAction(handle(3), 'moveUp');
+    await wait(60_000);
+    expect(alerts()).toEqual(["Couldn't save. Try again"]);
+    await next();
+    expect(alerts()).toEqual([]);
+  });
+
   test('a search turns moving off and says why', async () => {
     await launchApp({ collections: [numbered(3)] });
     await type(SEARCH, 'phrase');
@@ -141,4 +154,12 @@ test('a failed read offers Retry and never looks empty', async () => {
   expect(alerts()).toEqual(["Couldn't load your phrases"]);
   await tap('Retry');
   expect(listed()).toHaveLength(CHINA.phrases.length);
+});
+
+test('opening a collection on a full phone reports nothing', async () => {
+  const app = await launchApp({ collections: [SPAIN, CHINA] });
+  await tap('Back');
+  failStatement(app.sqlite, 0, { matching: /COMMIT/, inARow: Infinity });
+  await tap(/Chinese/);
+  expect([listed()[0], ...alerts()]).toEqual(['Hello']);
 });

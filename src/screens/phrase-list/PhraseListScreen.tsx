@@ -7,7 +7,6 @@ import { ReadFailure } from '@/components/ui/ReadFailure';
 import { Waiting } from '@/components/ui/Waiting';
 import { useApp } from '@/hooks/useApp';
 import { useRouteCollection } from '@/hooks/useRouteCollection';
-import { useSaveFailureToast } from '@/hooks/useSaveFailureToast';
 import { useMessages } from '@/i18n/useMessages';
 import { LeaveFor } from '@/navigation/LeaveFor';
 import { paths } from '@/navigation/paths';
@@ -19,15 +18,13 @@ export default function PhraseListScreen() {
   const { pairName } = useMessages();
   const router = useRouter();
   const { library } = useApp();
-  const showSaveFailure = useSaveFailureToast();
   const store = useRouteCollection();
   const status = useStore(store, state => state.status);
   const collection = useStore(store, state => state.collection);
 
   useEffect(() => {
-    if (collection)
-      library.rememberAsLast(collection.id).catch(showSaveFailure);
-  }, [library, collection, showSaveFailure]);
+    if (collection) void library.rememberAsLast(collection.id);
+  }, [library, collection]);
 
   useEffect(() => () => store.setQuery(''), [store]);
 

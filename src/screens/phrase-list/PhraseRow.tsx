@@ -39,7 +39,7 @@ export const PhraseRow = memo(function PhraseRow(props: PhraseRowProps) {
         pair={context.pair}
         onPress={() => context.edit(phrase)}
       />
-      <Speaker phrase={phrase} onPress={() => context.speak(phrase)} />
+      <Speaker phrase={phrase} onSpeak={context.speak} />
     </View>
   );
 });

@@ -5,17 +5,18 @@ import { StyleSheet } from 'react-native';
 
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { useApp } from '@/hooks/useApp';
+import type { SpokenPhrase } from '@/hooks/useSpeak';
 import { useMessages } from '@/i18n/useMessages';
-import type { ListedPhrase } from '@/stores/listedPhrase';
 import { glyph } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 interface SpeakerProps {
-  phrase: ListedPhrase;
-  onPress(): void;
+  phrase: SpokenPhrase;
+  disabled?: boolean;
+  onSpeak(phrase: SpokenPhrase): void;
 }
 
-export function Speaker({ phrase, onPress }: SpeakerProps) {
+export function Speaker({ phrase, disabled, onSpeak }: SpeakerProps) {
   const { t } = useMessages();
   const { speech } = useApp();
   const isPlaying = useSyncExternalStore(
@@ -32,7 +33,8 @@ export function Speaker({ phrase, onPress }: SpeakerProps) {
       })}
       color={isPlaying ? palette.onBlue : palette.blue}
       style={isPlaying ? styles.playing : styles.idle}
-      onPress={onPress}
+      disabled={disabled}
+      onPress={() => onSpeak(phrase)}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { useSaveFailureToast } from '@/hooks/useSaveFailureToast';
+import { useWrite } from '@/hooks/useWrite';
 import { useMessages } from '@/i18n/useMessages';
 import { moveBetweenPositions } from '@/phrasebook/ordering';
 import type { CollectionStore } from '@/stores/collectionStore';
@@ -9,14 +9,14 @@ import type { ListedPhrase } from '@/stores/listedPhrase';
 
 export function useReordering(store: CollectionStore) {
   const { t } = useMessages();
-  const showSaveFailure = useSaveFailureToast();
+  const write = useWrite();
 
   return useMemo(() => {
     function drop({ from, to }: { from: number; to: number }) {
       const { phrases } = store.getState();
       const move = moveBetweenPositions(phrases, from, to);
       if (!move) return;
-      store.move(move).catch(showSaveFailure);
+      write(store.move(move));
       AccessibilityInfo.announceForAccessibility(
         t('movedTo', { position: to + 1, total: phrases.length }),
       );
@@ -28,5 +28,5 @@ export function useReordering(store: CollectionStore) {
     }
 
     return { drop, nudge };
-  }, [store, t, showSaveFailure]);
+  }, [store, t, write]);
 }

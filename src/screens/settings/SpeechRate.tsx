@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Slider } from '@/components/ui/Slider';
 import { Wording } from '@/components/ui/Wording';
 import { useApp } from '@/hooks/useApp';
-import { useSaveFailureToast } from '@/hooks/useSaveFailureToast';
+import { useWrite } from '@/hooks/useWrite';
 import { useMessages } from '@/i18n/useMessages';
 import { SPEECH_RATE } from '@/phrasebook/model';
 import { space } from '@/theme/metrics';
@@ -16,7 +16,7 @@ import { SettingsLine } from './SettingsLine';
 export function SpeechRate() {
   const { t } = useMessages();
   const { speechRate } = useApp();
-  const showSaveFailure = useSaveFailureToast();
+  const write = useWrite();
   const rate = useStore(speechRate, state => state.rate);
   const { min, max, step, normal } = SPEECH_RATE;
   const rateText = t(rate === normal ? 'normalRate' : 'otherRate', { rate });
@@ -32,9 +32,7 @@ export function SpeechRate() {
           step={step}
           value={rate}
           valueText={rateText}
-          onChange={next =>
-            void speechRate.setRate(next).catch(showSaveFailure)
-          }
+          onChange={next => write(speechRate.setRate(next))}
         />
         <View aria-hidden style={styles.ends}>
           <Wording variant="detail" color={palette.quietInk}>

@@ -1,15 +1,21 @@
 import { useFocusEffect, useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
-import { useApp } from '@/hooks/useApp';
-import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useMessages } from '@/i18n/useMessages';
 import { paths } from '@/navigation/paths';
 import type { LangCode } from '@/phrasebook/languages';
-import type { ListedPhrase } from '@/stores/listedPhrase';
+import type { Phrase } from '@/phrasebook/model';
 
-/** Returns the speaker's action. Leaving the list or the app stops speech. */
-export function usePhraseSpeech(lang: LangCode) {
+import { useApp } from './useApp';
+import { useAppStateChange } from './useAppStateChange';
+
+// Long enough to read the toast and reach its link.
+const TOAST_MS = 8000;
+
+export type SpokenPhrase = Pick<Phrase, 'id' | 'sourceText' | 'translation'>;
+
+/** Returns the speaker's action. Leaving the screen or the app stops speech. */
+export function useSpeak(lang: LangCode) {
   const { speech, speechRate, toasts } = useApp();
   const { t, languageName } = useMessages();
   const router = useRouter();
@@ -24,7 +30,8 @@ export function usePhraseSpeech(lang: LangCode) {
   useAppStateChange('background', speech.stop);
 
   return useCallback(
-    async ({ id, translation }: ListedPhrase) => {
+    async ({ id, translation }: SpokenPhrase) => {
+      toasts.hide();
       const { rate } = speechRate.getState();
       const outcome = await speech.toggle({
         id,
@@ -34,6 +41,7 @@ export function usePhraseSpeech(lang: LangCode) {
       });
       if (outcome !== 'noVoice' && outcome !== 'failed') return;
       toasts.show({
+        shownMs: TOAST_MS,
         text:
           outcome === 'noVoice'
             ? t('noVoice', { language: languageName(lang) })
