@@ -1,24 +1,11 @@
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 import { differences } from './differences';
+import { resolveLinking } from './linking';
 import { KOTLIN, MODULE_FOLDER, SWIFT, type Source } from './sources';
 
-interface LinkedModule {
-  packageName: string;
-  modules?: { class: string }[];
-  projects?: { modules: { classifier: string }[] }[];
-}
-
 function linkedClasses(platform: 'apple' | 'android') {
-  const output = execFileSync(
-    'expo-modules-autolinking',
-    ['resolve', '--platform', platform, '--json'],
-    { encoding: 'utf8' },
-  );
-  const linked = (
-    JSON.parse(output) as { modules: LinkedModule[] }
-  ).modules.find(
+  const linked = resolveLinking(platform).modules.find(
     ({ packageName }) => packageName === path.basename(MODULE_FOLDER),
   );
   return platform === 'apple'

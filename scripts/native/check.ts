@@ -3,6 +3,7 @@ import { checkAutolinking } from './autolinking';
 import { checkFunctions } from './functions';
 import { withGeneratedProjects } from './generatedProjects';
 import { checkLocales } from './locales';
+import { checkPatches } from './patches';
 import { checkPermissions } from './permissions';
 import { checkSyntax } from './syntax';
 
@@ -15,6 +16,7 @@ function report(claim: string, problems: string[]) {
 report('The Swift and Kotlin parse', checkSyntax());
 report('Swift, Kotlin and TypeScript agree on the functions', checkFunctions());
 report('Autolinking finds the module on both platforms', checkAutolinking());
+report('Patched Kotlin is installed and built from source', checkPatches());
 
 void withGeneratedProjects(async root => {
   report(

@@ -9,6 +9,8 @@ import {
   type SgNode,
 } from '@ast-grep/napi';
 
+import { patchedKotlin } from './patchedFiles';
+
 export const MODULE_FOLDER = 'modules/system-language';
 
 export interface Source {
@@ -18,16 +20,22 @@ export interface Source {
 
 registerDynamicLanguage({ kotlin, swift });
 
+function parseFile(language: string, file: string): Source {
+  return { file, root: parse(language, readFileSync(file, 'utf8')).root() };
+}
+
 function parseAll(language: string, pattern: string): Source[] {
-  return globSync(`${MODULE_FOLDER}/${pattern}`).map(file => ({
-    file,
-    root: parse(language, readFileSync(file, 'utf8')).root(),
-  }));
+  return globSync(`${MODULE_FOLDER}/${pattern}`).map(file =>
+    parseFile(language, file),
+  );
 }
 
 export const SWIFT = parseAll('swift', 'ios/**/*.swift');
 export const KOTLIN = parseAll('kotlin', 'android/src/**/*.kt');
 export const TYPESCRIPT = parseAll(Lang.TypeScript, 'index.ts');
+export const PATCHED_KOTLIN = patchedKotlin().map(({ file }) =>
+  parseFile('kotlin', file),
+);
 
 export function findAll(
   sources: Source[],

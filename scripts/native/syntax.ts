@@ -1,6 +1,6 @@
 import type { SgNode } from '@ast-grep/napi';
 
-import { KOTLIN, SWIFT } from './sources';
+import { KOTLIN, PATCHED_KOTLIN, SWIFT } from './sources';
 
 // tree-sitter recovers from a missing token by inventing one with no text.
 function faultsIn(node: SgNode): SgNode[] {
@@ -9,7 +9,7 @@ function faultsIn(node: SgNode): SgNode[] {
 }
 
 export function checkSyntax(): string[] {
-  return [...SWIFT, ...KOTLIN].flatMap(({ file, root }) =>
+  return [...SWIFT, ...KOTLIN, ...PATCHED_KOTLIN].flatMap(({ file, root }) =>
     faultsIn(root).map(
       fault => `${file}:${fault.range().start.line + 1}: syntax error`,
     ),
