@@ -1,6 +1,6 @@
 import type { LangCode } from '@/phrasebook/languages';
 
-/** The system's conversion to Latin script. */
+/** Conversion to Latin script, for every non-Latin language but Chinese. */
 export interface Transliterator {
   /** Resolves to an empty string when it cannot convert the text. */
   transliterate(text: string, lang: LangCode): Promise<string>;

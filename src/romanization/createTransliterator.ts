@@ -1,51 +1,51 @@
 import type { LangCode } from '@/phrasebook/languages';
 
 import type { SystemLanguage } from '../../modules/system-language';
-import { joinJapaneseTokens } from './japaneseReading';
+import { joinWords } from './joinWords';
+import { joinJapaneseTokens } from './languages/japaneseTokens';
+import { latinPunctuation } from './latinPunctuation';
 import { holdsNonLatin } from './nonLatin';
-import { SCRIPT_RULES, type ScriptRule } from './scriptRules';
+import { plainText } from './plainText';
+import type { ScriptRule } from './ScriptRule';
+import { SCRIPT_RULES } from './scriptRules';
 import type { Transliterator } from './Transliterator';
 
 type Device = Pick<SystemLanguage, 'transliterate' | 'tokenizeJapanese'>;
 
-const LATIN_WORD = /(\p{Script=Latin}+)/u;
-const LETTER_AT_END = /[\p{L}\p{M}]$/u;
-const LETTER_AT_START = /^\p{L}/u;
-
-const joinApart = (before: string, after: string) =>
-  LETTER_AT_END.test(before) && LETTER_AT_START.test(after)
-    ? `${before} ${after}`
-    : before + after;
-
-/** Chooses what the device applies to a text, and tidies what comes back. */
-export function createTransliterator(device: Device): Transliterator {
-  // Latin words are held back, or tidying Hindi would turn pizza into pizz.
-  async function transform(text: string, rule: ScriptRule) {
-    const parts = (rule.prepare?.(text) ?? text).split(LATIN_WORD);
-    const readings = await Promise.all(
-      parts.map(async part => {
-        if (!holdsNonLatin(part)) return part;
-        const reading = await device.transliterate(part, rule.transformId);
-        return reading ? (rule.tidy?.(reading) ?? reading) : part;
-      }),
-    );
-    return readings.reduce(joinApart);
+/** Asks the device first. Where it has no answer, the built-in tables serve. */
+export function createTransliterator(device: Device | null): Transliterator {
+  async function readWord(word: string, rule: ScriptRule) {
+    const spelled =
+      (await device?.transliterate(word, rule.transformId).catch(() => '')) ||
+      rule.builtIn?.(word);
+    return spelled === undefined ? word : rule.tidy(spelled, word);
   }
 
   async function read(text: string, lang: LangCode) {
-    if (lang === 'ja' && device.tokenizeJapanese) {
+    if (lang === 'ja' && device?.tokenizeJapanese) {
       return joinJapaneseTokens(text, await device.tokenizeJapanese(text));
     }
     const rule = SCRIPT_RULES[lang];
-    return rule ? transform(text, rule) : '';
+    if (!rule) return '';
+    // Only the script's own words are tidied, or Hindi's rules would turn
+    // Coca-Cola into Cocha-Cola.
+    const pieces = rule.prepare(text).split(rule.word);
+    return joinWords(
+      await Promise.all(
+        pieces.map((piece, index) =>
+          index % 2 === 1 ? readWord(piece, rule) : piece,
+        ),
+      ),
+    );
   }
 
   return {
-    async transliterate(text, lang) {
+    async transliterate(typed, lang) {
+      const text = plainText(typed);
       if (!holdsNonLatin(text)) return '';
-      const reading = await read(text.normalize(), lang).catch(() => '');
+      const reading = await read(text, lang).catch(() => '');
       if (holdsNonLatin(reading)) return '';
-      return reading
+      return latinPunctuation(reading)
         .replace(/ +/g, ' ')
         .replace(/ ?\n ?/g, '\n')
         .trim();

@@ -6,8 +6,8 @@ function loadWith(nativeModule) {
   return jest.requireActual('./systemTransliterator').systemTransliterator;
 }
 
-test('reads nothing without the native module', async () => {
-  expect(await loadWith(null).transliterate('Спасибо', 'ru')).toBe('');
+test('reads with the built-in tables without the native module', async () => {
+  expect(await loadWith(null).transliterate('Спасибо', 'ru')).toBe('Spasibo');
 });
 
 test('asks the native module for the transform of the language', async () => {

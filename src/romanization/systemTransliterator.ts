@@ -1,7 +1,4 @@
 import { systemLanguage } from '../../modules/system-language';
 import { createTransliterator } from './createTransliterator';
-import type { Transliterator } from './Transliterator';
 
-export const systemTransliterator: Transliterator = systemLanguage
-  ? createTransliterator(systemLanguage)
-  : { transliterate: async () => '' };
+export const systemTransliterator = createTransliterator(systemLanguage);

@@ -3,13 +3,14 @@ import type { Transliterator } from '@/romanization/Transliterator';
 
 import icuOutput from './icuOutput.json';
 
-/** By transform, then by text: what `uconv -x <transform>` prints (ICU 72.1). */
+/** By transform, then by word: what `uconv -x <transform>` prints (ICU 72.1). */
 const ICU_OUTPUT: Record<string, Record<string, string>> = icuOutput;
 
-/** Reads as Android does, but only the texts in the table. */
+/** Answers as Android does, but only for the words in the table. */
+export async function recordedIcu(word: string, transformId: string) {
+  return ICU_OUTPUT[transformId]?.[word] ?? '';
+}
+
 export function createTransliteratorStandIn(): Transliterator {
-  return createTransliterator({
-    transliterate: async (text, transformId) =>
-      ICU_OUTPUT[transformId]?.[text] ?? '',
-  });
+  return createTransliterator({ transliterate: recordedIcu });
 }
