@@ -43,6 +43,10 @@ const PUNCTUATION: StandIns = {
   '-': '‐‒–—―−',
   '/': '⁄',
   '~': '〜',
+  // Arabic's own signs for numbers.
+  '%': '\u066a',
+  '.': '\u066b',
+  ',': '\u066c',
 };
 
 /** Arabic, Persian, Devanagari and Thai digits. */

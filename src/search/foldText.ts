@@ -1,61 +1,52 @@
 import { storable } from '@/phrasebook/phraseText';
 
-import { CHARACTER_FOLDS } from './characterFolds';
-import { HANGUL_KEYSTROKES } from './hangul';
-import { foldKana } from './kana';
+import { foldCharacter, JOINING_MARK } from './foldCharacter';
 
-/** Anything but printable ASCII, and the backtick, which is an apostrophe. */
-const NEEDS_FULL_FOLD = /[^ -_a-~]/;
+/** Anything but printable ASCII; the backtick, an apostrophe; a run of spaces. */
+const NEEDS_FULL_FOLD = /[^ -_a-~]| {2}/;
 
 /**
- * Invisible characters, controls that are not spaces, and the Arabic
- * vowel forms that would decompose to a space and a mark.
+ * The fold of each UTF-16 unit that has been met. Looking it up costs Hermes
+ * far less than the regular expressions that worked it out.
  */
-const UNSEEN =
-  /[\p{Default_Ignorable_Code_Point}\0-\x08\x0e-\x1f\x7f-\x84\x86-\x9f\ufc5e-\ufc63\ufe70-\ufe7f]/gu;
+const knownFolds = new Array<string | undefined>(0x10000);
 
-/** Decomposed pairs whose mark is no accent. A spacing mark gains a space. */
-const MARKED_PAIRS = new Map([
-  ['и\u0306', 'й'],
-  ['і\u0308', 'ї'],
-  [' \u0301', "'"],
-  [' \u3099', '\u3099'],
-  [' \u309a', '\u309a'],
-]);
-const MARKED_PAIR = new RegExp([...MARKED_PAIRS.keys()].join('|'), 'g');
-
-/**
- * Accents and stress marks, Arabic vowel marks and tatweel, and the nukta.
- * Not `\p{M}`: that also holds the vowels of Hindi and Thai.
- */
-const IGNORED_MARKS =
-  /[\u0300-\u036f\u1ab0-\u1aff\u1dc0-\u1dff\ufe20-\ufe2f\u0610-\u061a\u0640\u064b-\u065f\u0670\u06d6-\u06ed\u093c]/g;
-
-const FOLDS = new Map([...CHARACTER_FOLDS, ...HANGUL_KEYSTROKES]);
-const FOLDABLE = new RegExp(`[${[...FOLDS.keys()].join('')}]`, 'g');
-
-/** Every run of spaces but a single plain one, which needs no replacing. */
-const ODD_SPACING = /[\s\x85]{2,}|[^\S ]|\x85/g;
-
-function foldCharacters(text: string): string {
-  const letters = storable(text)
-    .replace(UNSEEN, '')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(MARKED_PAIR, pair => MARKED_PAIRS.get(pair) ?? pair)
-    .replace(IGNORED_MARKS, '')
-    .replace(FOLDABLE, character => FOLDS.get(character) ?? character);
-  return foldKana(letters);
+/** Folded text, and after it the fold of some more. */
+export function extendFold(start: string, text: string): string {
+  let folded = start;
+  let isAfterSpace = start.endsWith(' ');
+  for (let at = 0, end = text.length; at < end; at++) {
+    const unit = text.charCodeAt(at);
+    let piece = knownFolds[unit];
+    if (piece === undefined) {
+      const character = String.fromCodePoint(text.codePointAt(at) ?? unit);
+      at += character.length - 1;
+      if (JOINING_MARK.test(character)) {
+        folded =
+          folded.slice(0, -2) + foldCharacter(folded.slice(-2) + character);
+        isAfterSpace = folded.endsWith(' ');
+        continue;
+      }
+      piece = foldCharacter(storable(character));
+      const isSurrogate = unit >= 0xd800 && unit <= 0xdfff;
+      if (!isSurrogate) knownFolds[unit] = piece;
+    }
+    if (piece === ' ') {
+      if (!isAfterSpace) folded += piece;
+      isAfterSpace = true;
+    } else if (piece) {
+      folded += piece;
+      isAfterSpace = false;
+    }
+  }
+  return folded;
 }
 
 /**
- * The form in which queries and phrases are compared: one line, trimmed.
- * No character's fold depends on its neighbours, so the fold of a piece is
+ * The form in which queries and phrases are compared: one line, with single
+ * spaces. No letter's fold depends on its neighbours, so the fold of a piece is
  * always a piece of the fold. Rules that need context belong in `respellText`.
  */
 export function foldText(text: string): string {
-  const folded = NEEDS_FULL_FOLD.test(text)
-    ? foldCharacters(text)
-    : text.toLowerCase();
-  return folded.replace(ODD_SPACING, ' ').trim();
+  return NEEDS_FULL_FOLD.test(text) ? extendFold('', text) : text.toLowerCase();
 }

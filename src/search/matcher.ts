@@ -1,60 +1,35 @@
-import { isChinese, type LangCode } from '@/phrasebook/languages';
+import type { LangCode } from '@/phrasebook/languages';
 import { MAX_CHARACTERS } from '@/phrasebook/phraseText';
 
+import { HAN, PADDING } from './characterClasses';
+import { type FieldSearch, fieldSearch } from './fieldSearch';
+import {
+  anyOrderFinder,
+  type Finder,
+  patternFinder,
+  type Range,
+  substringFinder,
+} from './finders';
 import { foldText } from './foldText';
-import { joinSyllables } from './joinSyllables';
-import { splitAtTones } from './pinyinSpelling';
+import { ANY_GAP, lettersOf, sequence, uncertain } from './pattern';
+import { readingPattern } from './readingPattern';
+import { readingSpellingOf } from './readingSpelling';
 import { respellText } from './respellText';
-import { romajiSpellings } from './romajiSpelling';
-import type { KeyTest } from './searchKey';
-import { unfinishedInputTests } from './unfinishedInput';
+import type { Field, SearchKey } from './searchKey';
+import { textPattern, wordPatterns } from './textPattern';
+import { unfinishedHanzi } from './unfinishedInput';
+
+/** A query, ready for many rows. Listing and marking share its searches. */
+export interface Matcher {
+  test(key: SearchKey): boolean;
+  /** Where a field matches, as places in its fold. */
+  find(key: SearchKey, field: Field): Range[];
+}
 
 /** In UTF-16 units, of which a decomposed character takes up to four. */
 const LONGEST_QUERY = 4 * MAX_CHARACTERS;
 
-const NO_MATCH: KeyTest = () => false;
-
-const inText =
-  (needle: string): KeyTest =>
-  key =>
-    key.text.includes(needle);
-
-const inSounds =
-  (needle: string): KeyTest =>
-  key =>
-    key.sounds.includes(needle);
-
-const unlike = (spelling: string, others: string[]) =>
-  [...new Set(others)].filter(other => other !== spelling);
-
-const escapeRegExp = (text: string) =>
-  text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-
-/** Each digit that may be a tone is either ignored or matched as a number. */
-function pinyinTests(query: string, sounds: string): KeyTest[] {
-  const parts = splitAtTones(query);
-  const runs = parts.filter((_, index) => index % 2 === 0);
-  if (runs.length === 1) return unlike(sounds, runs).map(inSounds);
-
-  const pattern = new RegExp(
-    parts
-      .map((part, index) => (index % 2 === 0 ? escapeRegExp(part) : `${part}?`))
-      .join(''),
-  );
-  // A plain scan rules out most rows faster than the pattern can.
-  const longest = runs.reduce((a, b) => (b.length > a.length ? b : a));
-  return [key => key.sounds.includes(longest) && pattern.test(key.sounds)];
-}
-
-function otherSpellingTests(
-  query: string,
-  sounds: string,
-  lang: LangCode | null,
-): KeyTest[] {
-  if (lang !== null && isChinese(lang)) return pinyinTests(query, sounds);
-  if (lang !== 'ja') return [];
-  return unlike(sounds, romajiSpellings(query)).map(inSounds);
-}
+const NO_MATCH: Matcher = { test: () => false, find: () => [] };
 
 /** Null for a paste that no phrase can hold. Reads no more than it must. */
 function withinLimit(query: string): string | null {
@@ -63,24 +38,69 @@ function withinLimit(query: string): string | null {
   return spaced.length > LONGEST_QUERY ? null : spaced;
 }
 
-/** Does a query's own work once, and leaves each row only plain scans. */
-export function matcherFor(
-  typed: string,
-  readingLang: LangCode | null,
-): KeyTest {
-  const query = foldText(withinLimit(typed) ?? '');
-  if (query === '') return NO_MATCH;
+function textFinders(query: string): Finder[] {
+  const words = wordPatterns(query);
+  const inOrder = patternFinder(textPattern(query));
+  return words.length > 1 ? [inOrder, anyOrderFinder(words)] : [inOrder];
+}
 
-  const sounds = joinSyllables(query);
-  if (sounds === '') {
-    return key => key.text.includes(query) || key.reading.includes(query);
+function readingFinders(query: string, lang: LangCode | null): Finder[] {
+  const respelled = readingSpellingOf(lang)?.patternOf(query);
+  return [readingPattern(query), ...(respelled ? [respelled] : [])].map(
+    patternFinder,
+  );
+}
+
+function inAnyField(text: FieldSearch, reading: FieldSearch): Matcher {
+  return {
+    test: key =>
+      text.test(key.sourceText) ||
+      text.test(key.translation) ||
+      reading.test(key.romanization),
+    find: (key, field) =>
+      (field === 'romanization' ? reading : text).find(key[field]),
+  };
+}
+
+/** 你hao: the text goes on from 你 with a character, and the reading has hao. */
+function withUnfinishedHanzi(
+  finished: Matcher,
+  { stem, pinyin }: { stem: string; pinyin: string },
+  lang: LangCode | null,
+): Matcher {
+  const goesOn = sequence([textPattern(stem), uncertain(`${ANY_GAP}[${HAN}]`)]);
+  const text = fieldSearch([patternFinder(goesOn)]);
+  const reading = fieldSearch(readingFinders(pinyin, lang));
+  const halves = inAnyField(text, reading);
+  const hasBoth = (key: SearchKey) =>
+    (text.test(key.sourceText) || text.test(key.translation)) &&
+    reading.test(key.romanization);
+  return {
+    test: key => finished.test(key) || hasBoth(key),
+    find: (key, field) => [
+      ...finished.find(key, field),
+      ...(hasBoth(key) ? halves.find(key, field) : []),
+    ],
+  };
+}
+
+export function matcherFor(typed: string, lang: LangCode | null): Matcher {
+  const folded = foldText(withinLimit(typed) ?? '').trim();
+  if (folded === '') return NO_MATCH;
+
+  const asTyped = substringFinder(folded);
+  const query = respellText(folded).replaceAll(PADDING, '');
+  if (lettersOf(query).length === 0) {
+    const punctuation = fieldSearch([asTyped]);
+    return inAnyField(punctuation, punctuation);
   }
 
-  const asTyped: KeyTest = key =>
-    key.text.includes(query) || key.sounds.includes(sounds);
-  return [
-    ...unlike(query, [respellText(query)]).map(inText),
-    ...otherSpellingTests(query, sounds, readingLang),
-    ...unfinishedInputTests(query),
-  ].reduce((first, second) => key => first(key) || second(key), asTyped);
+  const finished = inAnyField(
+    fieldSearch([asTyped, ...textFinders(query)]),
+    fieldSearch([asTyped, ...readingFinders(query, lang)]),
+  );
+  const unfinished = unfinishedHanzi(query);
+  return unfinished
+    ? withUnfinishedHanzi(finished, unfinished, lang)
+    : finished;
 }

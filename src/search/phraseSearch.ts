@@ -3,6 +3,8 @@ import type { LangCode } from '@/phrasebook/languages';
 import { matcherFor } from './matcher';
 import type { SearchKey } from './searchKey';
 
+export type { Range } from './finders';
+export { markerFor, type Marks } from './marker';
 export { searchKeyOf, type SearchKey } from './searchKey';
 
 export function isSearching(query: string): boolean {
@@ -16,6 +18,6 @@ export function filterByQuery<T extends { searchKey: SearchKey }>(
   readingLang: LangCode | null,
 ): readonly T[] {
   if (!isSearching(query)) return rows;
-  const matches = matcherFor(query, readingLang);
-  return rows.filter(row => matches(row.searchKey));
+  const { test } = matcherFor(query, readingLang);
+  return rows.filter(row => test(row.searchKey));
 }

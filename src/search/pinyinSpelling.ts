@@ -1,33 +1,61 @@
-import { joinSyllables } from './joinSyllables';
+import { PADDING } from './characterClasses';
+import {
+  FEW_LETTERS,
+  lettersOf,
+  type Pattern,
+  sequence,
+  startingAt,
+  uncertain,
+} from './pattern';
+import { readingLetter } from './readingPattern';
 
 /** Only these initials take ü, so the v of "van" is left alone. */
 const TYPED_UMLAUT = /([jlnqxy])(?:v|u:)/g;
 
 /** A digit where a syllable can end. Both 5 and 0 mark the neutral tone. */
-const POSSIBLE_TONE = /([aeiounr]|ng)([0-5])/g;
+const POSSIBLE_TONE = /[0-5](?<=(?:[aeiounr]\0?|ng).)/g;
 const LONE_TONE = new RegExp(`${POSSIBLE_TONE.source}(?!\\d)`, 'g');
+const TYPED_WITH_KEYS = /[0-5v:]/;
 
-/** The r of nǎr, which a Pinyin keyboard takes as a syllable: na er. */
-const JOINED_ER = /([aiouv]|[a-z]e|ng?)r\b/g;
+/** A keyboard takes the r of nǎr as a syllable: na er. This is its e. */
+const POSSIBLE_ER = /e(?<=(?:[aeioun]|ng)[0-5]?[ '-]?.)(?=r|$)/g;
 
-const withPlainU = (pinyin: string) => pinyin.replace(TYPED_UMLAUT, '$1u');
+// Readings may run syllables together, so their edges are told by spelling.
+const SYLLABLE_START = '(?:(?<![a-z])|(?<![csz])(?=[^aeiou][aeiouv]))';
+const SYLLABLE_END = '(?![aeiouv]|[ng](?![aeiouv]))';
 
-/** Other ways to type a folded Pinyin reading. */
-export function pinyinSpellings(reading: string): string[] {
-  const toneless = withPlainU(reading).replace(LONE_TONE, '$1');
-  const joined = joinSyllables(toneless);
-  const withEr = toneless.replace(JOINED_ER, '$1er');
-  return withEr === toneless ? [joined] : [joined, joinSyllables(withEr)];
+const withPlainU = (pinyin: string) =>
+  pinyin.replace(TYPED_UMLAUT, (typed, initial: string) =>
+    `${initial}u`.padEnd(typed.length, PADDING),
+  );
+
+function respell(folded: string): string {
+  return TYPED_WITH_KEYS.test(folded)
+    ? withPlainU(folded).replace(LONE_TONE, PADDING)
+    : folded;
 }
 
-/**
- * A folded query, cut at each digit that may be a tone: runs of text at even
- * places and those digits at odd ones. Only the reading can tell whether the
- * 3 of "yao3ge" is a tone or a number.
- */
-export function splitAtTones(query: string): string[] {
-  // Folded text holds no line break, so one can mark the cuts.
-  return joinSyllables(
-    withPlainU(query).replace(POSSIBLE_TONE, '$1\n$2\n'),
-  ).split('\n');
+function patternOf(query: string): Pattern | null {
+  const spelled = withPlainU(query).replaceAll(PADDING, '');
+  const placesOf = (pattern: RegExp) =>
+    new Set([...spelled.matchAll(pattern)].map(match => match.index));
+  const tones = placesOf(POSSIBLE_TONE);
+  const ers = placesOf(POSSIBLE_ER);
+  if (spelled === query && tones.size + ers.size === 0) return null;
+
+  const letters = lettersOf(spelled);
+  const parts = letters.map((letter, index) => {
+    const typed = readingLetter(letter);
+    if (ers.has(letter.at)) return uncertain(`(?:${typed.source}|(?=r\\b))`);
+    if (!tones.has(letter.at)) return typed;
+    // Only the reading can tell whether the 3 of "yao3ge" is a tone or a number.
+    const asTone = index === letters.length - 1 ? SYLLABLE_END : '';
+    return uncertain(`(?:${typed.source}|${asTone})`);
+  });
+  const pattern = sequence(parts);
+  return letters.length - tones.size - ers.size <= FEW_LETTERS
+    ? startingAt(SYLLABLE_START, pattern)
+    : pattern;
 }
+
+export const pinyinSpelling = { respell, patternOf };

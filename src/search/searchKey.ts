@@ -1,54 +1,48 @@
-import { isChinese, type LangCode } from '@/phrasebook/languages';
+import type { LangCode } from '@/phrasebook/languages';
 import type { PhraseContent } from '@/phrasebook/model';
 
 import { foldText } from './foldText';
-import { joinSyllables } from './joinSyllables';
-import { pinyinSpellings } from './pinyinSpelling';
+import { readingSpellingOf } from './readingSpelling';
 import { respellText } from './respellText';
-import { romajiSpellings } from './romajiSpelling';
+import { type Signature, signatureOf } from './signature';
 
-/**
- * A phrase folded for searching. Make it once and keep it with the row.
- * Each spelling of each field has a line to itself, and a folded query holds
- * no line break, so no match spans two of them.
- */
-export interface SearchKey {
-  /** The source and the translation. */
-  readonly text: string;
-  /** The reading, with its syllables joined. */
-  readonly sounds: string;
-  /** The reading, with its breaks. */
-  readonly reading: string;
+export type Field = 'sourceText' | 'translation' | 'romanization';
+export type SearchedContent = Pick<PhraseContent, Field>;
+
+/** One field, folded. A query may match either spelling. */
+export interface FieldKey extends Signature {
+  readonly plain: string;
+  /** As long as `plain`, letter for letter, and most often the same string. */
+  readonly respelled: string;
 }
 
-export type KeyTest = (key: SearchKey) => boolean;
+/** A phrase folded for searching. Make it once and keep it with the row. */
+export type SearchKey = Readonly<Record<Field, FieldKey>>;
 
-const asLines = (spellings: string[]) => [...new Set(spellings)].join('\n');
+function fieldKey(plain: string, spelling = plain): FieldKey {
+  const respelled = respellText(spelling);
+  const { letters, pairs, morePairs } = signatureOf(
+    respelled === plain ? plain : plain + respelled,
+  );
+  return { letters, pairs, morePairs, plain, respelled };
+}
 
-function otherSpellings(reading: string, lang: LangCode | null): string[] {
-  if (reading === '' || lang === null) return [];
-  if (isChinese(lang)) return pinyinSpellings(reading);
-  return lang === 'ja' ? romajiSpellings(reading) : [];
+const NO_READING = fieldKey('');
+
+function readingKey(reading: string, lang: LangCode | null): FieldKey {
+  const plain = foldText(reading);
+  return fieldKey(plain, readingSpellingOf(lang)?.respell(plain, reading));
 }
 
 export function searchKeyOf(
-  content: Pick<PhraseContent, 'sourceText' | 'translation' | 'romanization'>,
+  { sourceText, translation, romanization }: SearchedContent,
   readingLang: LangCode | null,
 ): SearchKey {
-  const source = foldText(content.sourceText);
-  const translation = foldText(content.translation);
-  const reading = foldText(content.romanization ?? '');
   return {
-    text: asLines([
-      source,
-      translation,
-      respellText(source),
-      respellText(translation),
-    ]),
-    sounds: asLines([
-      joinSyllables(reading),
-      ...otherSpellings(reading, readingLang),
-    ]),
-    reading,
+    sourceText: fieldKey(foldText(sourceText)),
+    translation: fieldKey(foldText(translation)),
+    romanization: romanization
+      ? readingKey(romanization, readingLang)
+      : NO_READING,
   };
 }

@@ -1,5 +1,7 @@
-import { joinSyllables } from './joinSyllables';
-import type { KeyTest } from './searchKey';
+// Japanese and Chinese keyboards leave their unfinished work at the end of the
+// field. Reading it keeps a row listed until the character is complete.
+
+import { HAN } from './characterClasses';
 
 const SMALL_KANA = 'ぁぃぅぇぉっゃゅょゎ';
 const LARGE_KANA = 'あいうえおつやゆよわ';
@@ -30,57 +32,39 @@ const KANA_BY_LETTER: Record<string, string> = {
 };
 
 /** One consonant, or the two that start kya, shi, chi and tsu. */
-const PENDING_ROMAJI = /^(.*[ぁ-ゖー一-鿿])([a-z])[hsy]?$/;
-const PENDING_PINYIN = /^(.*[一-鿿])([a-z][a-z' ]*)$/;
+const PENDING_ROMAJI = new RegExp(`^(.*[ぁ-ゖー${HAN}])([a-z])[hsy]?$`);
+const PENDING_PINYIN = new RegExp(`^(.*[${HAN}])([a-z][a-z' ]*)$`);
 
-function textContinues(
-  stem: string,
-  isNext: (next: string) => boolean,
-): KeyTest {
-  return ({ text }) => {
-    let at = text.indexOf(stem);
-    while (at !== -1 && !isNext(text.charAt(at + stem.length))) {
-      at = text.indexOf(stem, at + 1);
-    }
-    return at !== -1;
-  };
+interface UnfinishedKana {
+  /** The part of the query that will stay. */
+  stem: string;
+  /** The kana that the rest may turn into. */
+  next: string;
 }
 
 /** A flick keyboard types つ first and shrinks it to っ with the next tap. */
-function beforeShrinking(query: string): KeyTest | null {
+function beforeShrinking(query: string): UnfinishedKana | null {
   const small = SMALL_KANA[LARGE_KANA.indexOf(query.slice(-1))];
   if (small === undefined || !ENDS_IN_TWO_KANA.test(query)) return null;
-  const shrunk = query.slice(0, -1) + small;
-  return ({ text }) => text.includes(shrunk);
+  return { stem: query.slice(0, -1), next: small };
 }
 
 /** ありg, on the way to ありが. A doubled consonant becomes っ. */
-function beforeNextKana(query: string): KeyTest | null {
+function beforeNextKana(query: string): UnfinishedKana | null {
   const [, stem, letter = ''] = PENDING_ROMAJI.exec(query) ?? [];
   const kana = KANA_BY_LETTER[letter];
   if (stem === undefined || kana === undefined) return null;
-  const candidates = new Set(`${kana}っ`);
-  return textContinues(stem, next => candidates.has(next));
+  return { stem, next: `${kana}っ` };
+}
+
+export function unfinishedKana(query: string): UnfinishedKana | null {
+  return beforeShrinking(query) ?? beforeNextKana(query);
 }
 
 /** 你hao, on the way to 你好. */
-function beforeNextHanzi(query: string): KeyTest | null {
-  const [, stem, letters] = PENDING_PINYIN.exec(query) ?? [];
-  if (stem === undefined || letters === undefined) return null;
-  const pinyin = joinSyllables(letters);
-  const hasNextHanzi = textContinues(
-    stem,
-    next => next >= '一' && next <= '鿿',
-  );
-  return key => hasNextHanzi(key) && key.sounds.includes(pinyin);
-}
-
-/**
- * Japanese and Chinese keyboards leave their unfinished work at the end of the
- * field. These tests keep a row listed until the character is complete.
- */
-export function unfinishedInputTests(query: string): KeyTest[] {
-  return [beforeShrinking, beforeNextKana, beforeNextHanzi].flatMap(
-    testFor => testFor(query) ?? [],
-  );
+export function unfinishedHanzi(
+  query: string,
+): { stem: string; pinyin: string } | null {
+  const [, stem, pinyin] = PENDING_PINYIN.exec(query) ?? [];
+  return stem === undefined || pinyin === undefined ? null : { stem, pinyin };
 }
