@@ -1,23 +1,27 @@
-import { BREAK, escaped, type Pattern } from './pattern';
+import { BREAK, type Pattern } from './pattern';
+import { bitsOfAny, type Signature, signatureOf } from './signature';
 
 /** From the first UTF-16 unit to the one after the last. */
 export type Range = [start: number, end: number];
 
 /** One way for a query to match a folded field. */
 export interface Finder {
-  /** The letters of every match, as in a Pattern. */
-  certain: string;
+  /** The bits of every field that it matches. */
+  needed: Signature;
   test(folded: string): boolean;
   /** Where it matches: empty exactly when `test` is false. */
   find(folded: string): Range[];
 }
+
+const neededBy = ({ certain }: Pattern) =>
+  bitsOfAny(certain.split(BREAK).map(signatureOf));
 
 const rangeOf = (match: RegExpExecArray): Range => [
   match.index,
   match.index + match[0].length,
 ];
 
-/** Most patterns meet no row that passes their signature, so none is built early. */
+/** Built on first use, since a pattern often meets no field with its bits. */
 function lazyRegExp(source: string): (from: number) => RegExp {
   let regExp: RegExp | undefined;
   return from => {
@@ -27,19 +31,12 @@ function lazyRegExp(source: string): (from: number) => RegExp {
   };
 }
 
-export function patternFinder({ source, certain }: Pattern): Finder {
-  const from = lazyRegExp(source);
+export function patternFinder(pattern: Pattern): Finder {
+  const from = lazyRegExp(pattern.source);
   return {
-    certain,
+    needed: neededBy(pattern),
     test: folded => from(0).test(folded),
     find: folded => [...folded.matchAll(from(0))].map(rangeOf),
-  };
-}
-
-export function substringFinder(query: string): Finder {
-  return {
-    ...patternFinder({ source: escaped(query), certain: query }),
-    test: folded => folded.includes(query),
   };
 }
 
@@ -51,21 +48,20 @@ export function anyOrderFinder(patterns: Pattern[]): Finder {
     .map(({ source }) => lazyRegExp(source));
 
   function find(folded: string): Range[] {
-    const found: Range[] = [];
-    const isTaken = (at: number) => found.some(([start]) => start === at);
+    const found = new Map<number, Range>();
     for (const from of words) {
       let match = from(0).exec(folded);
-      while (match !== null && isTaken(match.index)) {
+      while (match !== null && found.has(match.index)) {
         match = from(match.index + 1).exec(folded);
       }
       if (match === null) return [];
-      found.push(rangeOf(match));
+      found.set(match.index, rangeOf(match));
     }
-    return found;
+    return [...found.values()];
   }
 
   return {
-    certain: patterns.map(({ certain }) => certain).join(BREAK),
+    needed: bitsOfAny(patterns.map(neededBy)),
     test: folded => find(folded).length > 0,
     find,
   };

@@ -51,9 +51,9 @@ export function markerFor(
 ): (phrase: SearchedContent) => Marks {
   const matcher = matcherFor(query, readingLang);
   return phrase => {
-    const key = searchKeyOf(phrase, readingLang);
+    const row = { searchKey: searchKeyOf(phrase, readingLang) };
     const marksOf = (field: Field) =>
-      marksIn(phrase[field] ?? '', matcher.find(key, field));
+      marksIn(phrase[field] ?? '', matcher.find(row, field));
     return {
       sourceText: marksOf('sourceText'),
       translation: marksOf('translation'),

@@ -2,32 +2,39 @@ import type { LangCode } from '@/phrasebook/languages';
 import { MAX_CHARACTERS } from '@/phrasebook/phraseText';
 
 import { HAN, PADDING } from './characterClasses';
-import { type FieldSearch, fieldSearch } from './fieldSearch';
+import {
+  type FieldSearch,
+  fieldSearch,
+  matchesIn,
+  rowTest,
+} from './fieldSearch';
 import {
   anyOrderFinder,
   type Finder,
   patternFinder,
   type Range,
-  substringFinder,
 } from './finders';
 import { foldText } from './foldText';
 import { ANY_GAP, lettersOf, sequence, uncertain } from './pattern';
 import { readingPattern } from './readingPattern';
 import { readingSpellingOf } from './readingSpelling';
 import { respellText } from './respellText';
-import type { Field, SearchKey } from './searchKey';
+import type { Field, Keyed } from './searchKey';
 import { textPattern, wordPatterns } from './textPattern';
 import { unfinishedHanzi } from './unfinishedInput';
 
 /** A query, ready for many rows. Listing and marking share its searches. */
 export interface Matcher {
-  test(key: SearchKey): boolean;
+  test(row: Keyed): boolean;
   /** Where a field matches, as places in its fold. */
-  find(key: SearchKey, field: Field): Range[];
+  find(row: Keyed, field: Field): Range[];
 }
 
 /** In UTF-16 units, of which a decomposed character takes up to four. */
 const LONGEST_QUERY = 4 * MAX_CHARACTERS;
+
+/** A longer fold is a paste. Its patterns could overflow their compiler. */
+const LONGEST_PATTERN = MAX_CHARACTERS;
 
 const NO_MATCH: Matcher = { test: () => false, find: () => [] };
 
@@ -53,12 +60,12 @@ function readingFinders(query: string, lang: LangCode | null): Finder[] {
 
 function inAnyField(text: FieldSearch, reading: FieldSearch): Matcher {
   return {
-    test: key =>
-      text.test(key.sourceText) ||
-      text.test(key.translation) ||
-      reading.test(key.romanization),
-    find: (key, field) =>
-      (field === 'romanization' ? reading : text).find(key[field]),
+    test: rowTest(text, reading),
+    find: (row, field) =>
+      matchesIn(
+        row.searchKey[field],
+        field === 'romanization' ? reading : text,
+      ),
   };
 }
 
@@ -69,17 +76,17 @@ function withUnfinishedHanzi(
   lang: LangCode | null,
 ): Matcher {
   const goesOn = sequence([textPattern(stem), uncertain(`${ANY_GAP}[${HAN}]`)]);
-  const text = fieldSearch([patternFinder(goesOn)]);
-  const reading = fieldSearch(readingFinders(pinyin, lang));
+  const text = fieldSearch(stem + pinyin, [patternFinder(goesOn)]);
+  const reading = fieldSearch(pinyin, readingFinders(pinyin, lang));
   const halves = inAnyField(text, reading);
-  const hasBoth = (key: SearchKey) =>
-    (text.test(key.sourceText) || text.test(key.translation)) &&
-    reading.test(key.romanization);
+  const inText = rowTest(text, text);
+  const hasBoth = (row: Keyed) =>
+    inText(row) && reading.finderFor(row.searchKey.romanization) !== undefined;
   return {
-    test: key => finished.test(key) || hasBoth(key),
-    find: (key, field) => [
-      ...finished.find(key, field),
-      ...(hasBoth(key) ? halves.find(key, field) : []),
+    test: row => finished.test(row) || hasBoth(row),
+    find: (row, field) => [
+      ...finished.find(row, field),
+      ...(hasBoth(row) ? halves.find(row, field) : []),
     ],
   };
 }
@@ -88,16 +95,15 @@ export function matcherFor(typed: string, lang: LangCode | null): Matcher {
   const folded = foldText(withinLimit(typed) ?? '').trim();
   if (folded === '') return NO_MATCH;
 
-  const asTyped = substringFinder(folded);
   const query = respellText(folded).replaceAll(PADDING, '');
-  if (lettersOf(query).length === 0) {
-    const punctuation = fieldSearch([asTyped]);
-    return inAnyField(punctuation, punctuation);
+  if (query.length > LONGEST_PATTERN || lettersOf(query).length === 0) {
+    const asTyped = fieldSearch(folded, []);
+    return inAnyField(asTyped, asTyped);
   }
 
   const finished = inAnyField(
-    fieldSearch([asTyped, ...textFinders(query)]),
-    fieldSearch([asTyped, ...readingFinders(query, lang)]),
+    fieldSearch(folded, textFinders(query)),
+    fieldSearch(folded, readingFinders(query, lang)),
   );
   const unfinished = unfinishedHanzi(query);
   return unfinished

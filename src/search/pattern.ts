@@ -64,5 +64,12 @@ export const startingAt = (start: string, pattern: Pattern): Pattern => ({
   certain: pattern.certain,
 });
 
-/** The 50 of 2,50 starts no word. */
-export const WORD_START = `(?:(?![${SPACED}])|(?<![${SPACED}])(?!(?<=\\d[${PUNCTUATION}])\\d))`;
+/** For a pattern that begins with a letter as typed. The 50 of 2,50 is no word. */
+export function atWordStart(pattern: Pattern): Pattern {
+  const first = pattern.certain.charAt(0);
+  if (!isSpaced(first)) return pattern;
+  const inNumber = isDigit(first) ? `|\\d[${PUNCTUATION}]` : '';
+  // Looking back from after the letter spares a look at every other place.
+  const start = `${first}(?<!(?:[${SPACED}]${inNumber}).)`;
+  return { ...pattern, source: start + pattern.source.slice(1) };
+}

@@ -185,3 +185,180 @@ describe('a row stays listed at every keystroke', () => {
     );
   });
 });
+
+const findsText = (translation, query) => finds({ translation }, query, null);
+const shuffled = list =>
+  fc.shuffledSubarray(list, { minLength: list.length, maxLength: list.length });
+
+describe('typed in a hurry', () => {
+  const word = oneOf('bill Café où straße счёт вокзал فندق कहाँ desk');
+  const sign = fc.constantFrom(...',.?!¿;:-–…"«»()/’،؟।、。，？・「」');
+  const signs = fc.string({ unit: sign, maxLength: 2 });
+
+  test('punctuation may be added or left out on either side', () => {
+    const written = fc.tuple(word, signs, signs, signs, signs);
+    fc.assert(
+      fc.property(withPiece(someOf(written)), ({ all, piece }) => {
+        const text = all.map(([w, before, after]) => before + w + after);
+        const query = piece.map(([w, , , before, after]) => before + w + after);
+        expect(findsText(text.join(' '), query.join(' '))).toBe(true);
+      }),
+    );
+  });
+
+  test('a sign between words may be a space or nothing', () => {
+    const latin = oneOf('check in l où straße');
+    const joints = sign.filter(joint => joint !== '’');
+    fc.assert(
+      fc.property(latin, joints, latin, (first, joint, second) => {
+        const joined = first + joint + second;
+        for (const other of [first + second, `${first} ${second}`]) {
+          expect(findsText(joined, other)).toBe(true);
+          expect(findsText(other, joined)).toBe(true);
+        }
+        expect(findsText(`${first} ${second}`, first + second)).toBe(false);
+      }),
+    );
+  });
+
+  test('a query of signs finds only those signs', () => {
+    fc.assert(
+      fc.property(word, sign, (text, query) => {
+        expect(findsText(text + query, query)).toBe(true);
+        expect(findsText(text, query)).toBe(false);
+      }),
+    );
+  });
+
+  test('a sign between digits counts', () => {
+    const part = fc.integer({ min: 10, max: 99 });
+    fc.assert(
+      fc.property(
+        part,
+        oneOf(', . : / -'),
+        part,
+        anyField,
+        (a, joint, b, field) => {
+          const [apart, together] = [`${a}${joint}${b}`, `${a}${b}`];
+          expect(finds({ [field]: apart }, together, null)).toBe(false);
+          expect(finds({ [field]: together }, apart, null)).toBe(false);
+        },
+      ),
+    );
+  });
+
+  test('a number is found however its thousands are separated', () => {
+    const locale = oneOf('en de fr de-CH hi ar-EG en-u-nu-fullwide');
+    const style = fc.tuple(locale, fc.boolean());
+    const format = (number, [tag, useGrouping]) =>
+      number.toLocaleString(tag, { useGrouping });
+    fc.assert(
+      fc.property(
+        fc.nat(),
+        style,
+        style,
+        anyField,
+        anyLang,
+        (n, stored, typed, field, lang) => {
+          const content = { [field]: `x ${format(n, stored)} y` };
+          expect(finds(content, format(n, typed), lang)).toBe(true);
+        },
+      ),
+    );
+  });
+
+  test('words are found in any order, exactly when each starts its own', () => {
+    const words = fc.array(
+      fc.string({ unit: oneOf('a b'), minLength: 1, maxLength: 3 }),
+      {
+        minLength: 2,
+        maxLength: 4,
+      },
+    );
+    const canPlace = ([first, ...rest], free) =>
+      first === undefined ||
+      free.some(
+        (w, at) => w.startsWith(first) && canPlace(rest, free.toSpliced(at, 1)),
+      );
+    fc.assert(
+      fc.property(words, words, (saved, typed) => {
+        const [text, query] = [saved.join(' '), typed.join(' ')];
+        expect(findsText(text, query)).toBe(
+          text.includes(query) || canPlace(typed, saved),
+        );
+      }),
+      { numRuns: 2000 },
+    );
+  });
+
+  test('shuffled words keep a row listed at every keystroke', () => {
+    const withShuffle = someOf(word).chain(all =>
+      fc.tuple(fc.constant(all), shuffled(all)),
+    );
+    fc.assert(
+      fc.property(withShuffle, ([all, typed]) => {
+        const lost = prefixesOf(typed.join(' ')).filter(
+          query => !findsText(all.join(', '), query),
+        );
+        expect(lost).toEqual([]);
+      }),
+      { numRuns: 100 },
+    );
+  });
+
+  test('spaces and Han forms do not matter in scripts without spaces', () => {
+    const spaces = fc.constantFrom('', ' ', '\u3000', '，');
+    const written = fc
+      .tuple(
+        oneOf('車/车 臺/台/颱 灣/湾 裡/裏/里 髮/发 好 が/ガ ん 물 좀 값 น้ำ ดี'),
+        fc.tuple(fc.nat(), spaces),
+        fc.tuple(fc.nat(), spaces),
+      )
+      .map(([entry, ...sides]) => {
+        const forms = entry.split('/');
+        return sides.map(([choice, gap]) => forms[choice % forms.length] + gap);
+      });
+    fc.assert(
+      fc.property(withPiece(someOf(written)), ({ all, piece }) => {
+        const text = all.map(([stored]) => stored).join('');
+        const query = piece.map(([, typed]) => typed).join('');
+        expect(findsText(text, query)).toBe(true);
+      }),
+    );
+  });
+});
+
+describe('a respelling that leaves a letter or two', () => {
+  test('finds a toned syllable only where it is a whole one', () => {
+    const syllable = oneOf(
+      'a e ai an ang ma mai man mang ni nin na ge he zhe xi xian',
+    );
+    fc.assert(
+      fc.property(
+        someOf(syllable),
+        oneOf('a e ai an ma ni na ge he xi'),
+        (saved, typed) => {
+          const content = { romanization: saved.join(' ') };
+          expect(finds(content, `${typed}1`, 'zh-Hans')).toBe(
+            saved.includes(typed),
+          );
+        },
+      ),
+      { numRuns: 2000 },
+    );
+  });
+
+  test('finds a long vowel only where a word starts with that long sound', () => {
+    const WAYS = { tō: 'tou too', ō: 'ou oo', sē: 'see sei', kā: 'kaa' };
+    const word = oneOf('tōka toka katōn ōka kamon sēka seka kasē kāka kaka');
+    fc.assert(
+      fc.property(someOf(word), oneOf('tō ō sē kā'), (saved, sound) => {
+        const content = { romanization: saved.join(' ') };
+        const expected = saved.some(w => w.startsWith(sound));
+        for (const query of WAYS[sound].split(' ')) {
+          expect(finds(content, query, 'ja')).toBe(expected);
+        }
+      }),
+    );
+  });
+});

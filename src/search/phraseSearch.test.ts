@@ -19,6 +19,48 @@ const CASES = {
     ['en', 'I ❤\ufe0f tea 👍🏽 ☕', null, ['❤', 'i ❤ tea', '❤\ufe0e', '☕\ufe0f', '👍', '👍🏽'], ['👎', '👍🏿', '\ud83d']],
     ['ar', 'غرفة ٣٠٢', null, ['302', '۳۰۲'], ['303']],
   ],
+  punctuation: [
+    ['en', 'The bill, please', null, ['bill please', 'bill?', 'ill please', 'bill,please', '"the bill"', 'bill - please!', ','], ['billplease', '?', ', ?', 'bill%', 'b*l', 'bi_ll']],
+    ['en', 'Where is the check-in desk?', null, ['check in', 'checkin', 'check.in', 'eck in de'], ['che ckin', 'checkindesk']],
+    ['en', 'Check in here', null, ['check-in'], ['checkin']],
+    ['fr', "L'addition, s'il vous plaît", null, ['addition sil vous plait', 'plait addition', 'addition ?', 'laddition', 'l addition'], ['addition merci']],
+    ['es', 'Hola, ¿qué tal?', null, ['hola que tal', '¡hola!', '¿'], ['¡']],
+    ['ar', 'نعم، شكرا', null, ['نعم شكرا', 'شكرا؟'], ['نعمشكرا']],
+    ['hi', 'हाँ। ठीक है', null, ['हाँ ठीक', 'है।'], []],
+    ['en', 'What time is it?', null, ['it!', 'ti.', 'ime.'], ["i'm", 'm.']],
+    ['en', 'Hes in the shop', null, ["he's in"], ["he'sh", "in'the"]],
+    ['en', 'Im here', null, ["i'm"], []],
+    ['fr', '10 % de moins', null, ['10%'], ['10$']],
+  ],
+  numbers: [
+    ['es', 'Son 2,50 euros', null, ['2,50', '50', 'euros 2,5'], ['25,0', '250', '2.50', '2 50', '50 son']],
+    ['es', 'Son 250 euros', null, ['250.'], ['2,50', '2 50']],
+    ['ja', '1,500円です', null, ['1500', '1,500', '1.500', '1 500', '150', '1500 円', '１５００円'], ['15,00', '15000']],
+    ['fr', '12\u202f500,75 €', null, ['12500', '12500,75€', '12.500'], ['1250075']],
+    ['en', 'It is 1500000', null, ['1,500,000', "1'500'000"], ['1,5']],
+    ['hi', '₹1,50,000', null, ['150000', '150,000'], []],
+    ['ar', '١٬٥٠٠', null, ['1500', '1,500'], []],
+    ['en', '0.500 kg, 3.1415, 10:30', null, ['0.500 kg', '10:30'], ['0500', '31415', '1030']],
+    ['zh-Hans', '2-3天，2.5元', '2-3 tiān，2.5 yuán', ['2-3tian', 'tian2.5', 'tian1 2.5yuan'], ['23', '25', '25yuan']],
+  ],
+  'words in any order': [
+    ['en', 'Where is the check-in desk?', null, ['desk where', 'de wh', 'checkin where', 'desk in', 'desk,where'], ['esk where', 'desk here', 'desk desk', 'desk #x']],
+    ['de', 'Wo ist der Check-in-Schalter?', null, ['check in', 'checkin', 'schalter wo', 'schalter.'], ['alter wo']],
+    ['en', 'Tom, go to bed', null, ['to tom', 'tom to', 't t'], ['tom tom', 't t t']],
+    ['ru', 'Где здесь вокзал?', 'Gde zdesʹ vokzal?', ['вокзал где'], ['зал где', 'vokzal gde', 'вокзал gde']],
+    ['hi', 'स्टेशन कहाँ है', null, ['कहाँ स्टे'], ['कहाँ टेशन']],
+    ['ja', 'このATMは使えますか', null, ['使え atm', 'atm この'], ['tm この']],
+  ],
+  'scripts without spaces': [
+    ['zh-Hant', '請問，火車站在哪裡？', 'qǐng wèn，huǒ chē zhàn zài nǎ lǐ？', ['qingwen huoche', '請問火車', '火车站', '哪里', '哪裏', '火 车', '哪里 火车', '哪里，火车', '火che'], ['汽车', '车火']],
+    ['zh-Hant', '臺灣', null, ['台湾', '台灣', '臺湾'], []],
+    ['zh-Hans', '头发 很干', null, ['頭髮很乾'], []],
+    ['zh-Hant', '妳的座位', null, ['你的'], ['奶', '坐']],
+    ['zh-Hant', '\u2f9e\uf902𠮷', null, ['车车𠮷', '𠮷 車'], ['𠮟']],
+    ['ko', '물 좀 주세요', null, ['물좀', '좀 주 세요', '물좀ㅈ', '물조', '주세요 물'], ['물주']],
+    ['ja', 'これを ください', null, ['これをください', 'これ を'], []],
+    ['th', 'ขอบคุณ ครับ', null, ['ขอบคุณครับ', 'ขอบ คุณ'], []],
+  ],
   Latin: [
     ['fr', 'Où est ma sœur ?', null, ['ou est', 'soeur', 'soeur ?', 'SŒUR', 'so'], []],
     ['de', 'Zu Fuß', null, ['fuss', 'FUẞ', 'fuß', 'fus'], []],
@@ -95,6 +137,11 @@ const CASES = {
     ['zh-Hans', '我住302号', 'wǒ zhù 302 hào', ['302', 'zhu302', 'zhu3', 'zhu30', 'zhu4 302', 'wo3zhu4302hao4'], ['303', 'zhu303', 'zhu402', 'zhuhao']],
     ['zh-Hans', '我要三个', 'wǒ yào 3 gè', ['yao3ge', 'yao4 3 ge4'], ['yao4ge', 'yao 4', 'yaoge']],
     ['zh-Hans', '女儿', 'nv3 er2', ['nǚ ér', 'nuer', 'nu:3er2', 'v3 er'], []],
+    ['zh-Hans', '你好，请问', 'nǐ hǎo，qǐng wèn', ['nihaoqingwen', 'hao, qing', 'hao3qing3'], ['wen ni']],
+    ['zh-Hans', '买单', 'mǎi dān', ['mai3', 'dan1', 'maidan', 'mai3d'], ['a1', 'ai3', 'an1', 'ma3', 'da1', 'i3d', 'n1']],
+    ['zh-Hans', '找旅馆', 'zhǎo lǚ guǎn', ['zhao3', 'hao', 'uan3'], ['hao3']],
+    ['zh-Hans', '很饿啊', 'hěn è a', ['e4', 'a5', 'e4a', 'hen3e4'], ['ne4', 'he3']],
+    ['zh-Hans', '这个想法', 'zhège xiǎngfǎ', ['ge4', 'fa3', 'zhe4', 'xiang3'], ['he4', 'xian3', 'xia3', 'xi3']],
     ['zh-Hans', '贵宾室', 'VIP shì', ['vipshi', 'vip shi4'], ['uip']],
   ],
   rōmaji: [
@@ -103,6 +150,9 @@ const CASES = {
     ['ja', '牛乳', 'gyūnyū', ['gyuu', 'gyuun', 'gyuunyuu', 'gyunyu'], []],
     ['ja', 'お母さん、先生、ビール', 'okāsan, sensē, bīru', ['okaasan', 'sensei', 'sensee', 'biiru', 'bi-ru'], []],
     ['ja', 'この牛をどうぞ', 'kono ushi o dōzo', ['ushi', 'ushi o douzo', 'konoushiodouzo'], []],
+    ['ja', 'すみません', 'sumimasen', ['sumi', 'se'], ['see', 'ei', 'suu', 'aa', "i'm", 'i m']],
+    ['ja', 'トイレをどうぞ', 'toire o dōzo', ['dou', 'doh', 'oireo'], ['oh', 'ou', 'oo', 'too', 'zou']],
+    ['ja', '大阪の本', 'Ōsaka no hon', ['oh', 'oo', 'ou', 'noh', 'nohon'], ['kaa']],
     ['ja', '切手', 'kitte', ['kitte'], ['kite']],
     ['ko', '서울', 'seoul', ['seoul'], ['seol']],
   ],
@@ -174,6 +224,25 @@ test.each([
 ])('the longest phrase of %s finds itself', (_, text) => {
   const rows = [rowOf('#', '#', text, 'zh-Hans')];
   expect(filterByQuery(rows, text, 'zh-Hans')).toEqual(rows);
+});
+
+test.each([
+  ['뷁'.repeat(500), '뷁'.repeat(2000), 'ko'],
+  ['a '.repeat(249) + 'b', 'a1'.repeat(249) + 'bb', 'zh-Hans'],
+  ['a1 1 '.repeat(100), 'a11'.repeat(150), 'zh-Hans'],
+  ['oh a'.repeat(125), 'oha'.repeat(160), 'ja'],
+])(
+  'a long query that nearly matches is turned down (%#)',
+  (text, query, lang) => {
+    const rows = [rowOf(text, text, text, lang)];
+    expect(filterByQuery(rows, query, lang)).toEqual([]);
+  },
+);
+
+test('words of two fields do not make a match', () => {
+  const rows = [rowOf('the bill', 'la cuenta')];
+  expect(filterByQuery(rows, 'bill the', null)).toEqual(rows);
+  expect(filterByQuery(rows, 'bill cuenta', null)).toEqual([]);
 });
 
 test('spaces are ignored in a reading only', () => {

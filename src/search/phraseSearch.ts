@@ -1,7 +1,7 @@
 import type { LangCode } from '@/phrasebook/languages';
 
 import { matcherFor } from './matcher';
-import type { SearchKey } from './searchKey';
+import type { Keyed } from './searchKey';
 
 export type { Range } from './finders';
 export { markerFor, type Marks } from './marker';
@@ -12,12 +12,11 @@ export function isSearching(query: string): boolean {
 }
 
 /** The rows that hold the query, in their order; `rows` for a blank query. */
-export function filterByQuery<T extends { searchKey: SearchKey }>(
+export function filterByQuery<T extends Keyed>(
   rows: readonly T[],
   query: string,
   readingLang: LangCode | null,
 ): readonly T[] {
   if (!isSearching(query)) return rows;
-  const { test } = matcherFor(query, readingLang);
-  return rows.filter(row => test(row.searchKey));
+  return rows.filter(matcherFor(query, readingLang).test);
 }

@@ -21,7 +21,8 @@ const TYPED_WITH_KEYS = /[0-5v:]/;
 const POSSIBLE_ER = /e(?<=(?:[aeioun]|ng)[0-5]?[ '-]?.)(?=r|$)/g;
 
 // Readings may run syllables together, so their edges are told by spelling.
-const SYLLABLE_START = '(?:(?<![a-z])|(?<![csz])(?=[^aeiou][aeiouv]))';
+const NOT_IN_AN_INITIAL = '(?!(?<=[csz])h)';
+const SYLLABLE_START = `${NOT_IN_AN_INITIAL}(?:(?<![a-z])|(?=[^aeiou][aeiouv]))`;
 const SYLLABLE_END = '(?![aeiouv]|[ng](?![aeiouv]))';
 
 const withPlainU = (pinyin: string) =>
@@ -29,12 +30,17 @@ const withPlainU = (pinyin: string) =>
     `${initial}u`.padEnd(typed.length, PADDING),
   );
 
+/** For readings saved as they are typed: nv3 er2. */
 function respell(folded: string): string {
   return TYPED_WITH_KEYS.test(folded)
     ? withPlainU(folded).replace(LONE_TONE, PADDING)
     : folded;
 }
 
+/**
+ * A tone ends its syllable. With few letters the match starts one too, so "ni3"
+ * finds nǐ, but "a1" not every a.
+ */
 function patternOf(query: string): Pattern | null {
   const spelled = withPlainU(query).replaceAll(PADDING, '');
   const placesOf = (pattern: RegExp) =>
@@ -52,10 +58,11 @@ function patternOf(query: string): Pattern | null {
     const asTone = index === letters.length - 1 ? SYLLABLE_END : '';
     return uncertain(`(?:${typed.source}|${asTone})`);
   });
-  const pattern = sequence(parts);
-  return letters.length - tones.size - ers.size <= FEW_LETTERS
-    ? startingAt(SYLLABLE_START, pattern)
-    : pattern;
+  const isWornDown = letters.length - tones.size - ers.size <= FEW_LETTERS;
+  return startingAt(
+    isWornDown ? SYLLABLE_START : NOT_IN_AN_INITIAL,
+    sequence(parts),
+  );
 }
 
 export const pinyinSpelling = { respell, patternOf };

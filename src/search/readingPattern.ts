@@ -1,6 +1,7 @@
 import { PADDING } from './characterClasses';
 import {
   ANY_GAP,
+  atWordStart,
   escaped,
   exactly,
   FEW_LETTERS,
@@ -9,8 +10,6 @@ import {
   lettersOf,
   type Pattern,
   sequence,
-  startingAt,
-  WORD_START,
 } from './pattern';
 
 const SYLLABLE_BREAK = /^[ '-]+$/;
@@ -39,5 +38,5 @@ export function readingPattern(query: string): Pattern {
   const letters = lettersOf(query);
   const pattern = sequence(letters.map(readingLetter));
   const isWornDown = letters.length <= FEW_LETTERS && pattern.certain !== query;
-  return isWornDown ? startingAt(WORD_START, pattern) : pattern;
+  return isWornDown ? atWordStart(pattern) : pattern;
 }

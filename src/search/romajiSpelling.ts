@@ -8,7 +8,6 @@ import {
   type Pattern,
   sequence,
   startingAt,
-  WORD_START,
 } from './pattern';
 import { gapBefore, readingLetter } from './readingPattern';
 
@@ -72,7 +71,7 @@ function patternOf(query: string): Pattern {
   const pattern = sequence(
     letters.map(letter => letterPattern(letter, isWornDown)),
   );
-  return isWornDown ? startingAt(WORD_START, pattern) : pattern;
+  return isWornDown ? startingAt('\\b', pattern) : pattern;
 }
 
 export const romajiSpelling = { respell, patternOf };

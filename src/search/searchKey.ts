@@ -19,6 +19,10 @@ export interface FieldKey extends Signature {
 /** A phrase folded for searching. Make it once and keep it with the row. */
 export type SearchKey = Readonly<Record<Field, FieldKey>>;
 
+export interface Keyed {
+  searchKey: SearchKey;
+}
+
 function fieldKey(plain: string, spelling = plain): FieldKey {
   const respelled = respellText(spelling);
   const { letters, pairs, morePairs } = signatureOf(

@@ -16,11 +16,15 @@ const NO_LETTER = -1;
 /** The hash of each UTF-16 unit that has been met. */
 const knownHashes = new Array<number | undefined>(0x10000);
 
-/** The low five bits tell a to z apart, and the nine above them are mixed. */
-const hashOf = (unit: number) =>
-  IS_GAP.test(String.fromCharCode(unit))
-    ? NO_LETTER
-    : ((Math.imul(unit, 0x9e3779b1) >>> 23) << 5) | (unit & 31);
+/**
+ * From the lowest bit: five that tell a to z apart, nine mixed ones, and one
+ * for other scripts, so that a query in one skips the English at once.
+ */
+function hashOf(unit: number): number {
+  if (IS_GAP.test(String.fromCharCode(unit))) return NO_LETTER;
+  const mixed = Math.imul(unit, 0x9e3779b1) >>> 23;
+  return (unit & 31) | (mixed << 5) | (Number(unit > 0x7f) << 14);
+}
 
 /** Spaces and punctuation are passed over, since a match may pass over them. */
 export function signatureOf(folded: string): Signature {
@@ -33,7 +37,7 @@ export function signatureOf(folded: string): Signature {
     const hash = (knownHashes[unit] ??= hashOf(unit));
     if (hash === NO_LETTER) continue;
     // A shift reads only the low five bits of its count.
-    letters |= 1 << hash;
+    letters |= (1 << hash) | (hash >> 14);
     if (previous !== NO_LETTER) {
       const pair = (previous >> 8) + hash;
       if (pair & 32) pairs |= 1 << pair;
@@ -55,18 +59,15 @@ function combined(
   }));
 }
 
-/** What a field needs in order to hold all the runs of at least one list. */
-export function neededFor(choices: string[][]): Signature {
-  return combined(
-    choices.map(runs => combined(runs.map(signatureOf), (a, b) => a | b)),
-    (a, b) => a & b,
-  );
-}
+export const bitsOfAny = (signatures: Signature[]) =>
+  combined(signatures, (a, b) => a | b);
 
-export function covers(field: Signature, needed: Signature): boolean {
+export const bitsOfAll = (signatures: Signature[]) =>
+  combined(signatures, (a, b) => a & b);
+
+export function hasPairs(field: Signature, needed: Signature): boolean {
   return (
     (needed.pairs & ~field.pairs) === 0 &&
-    (needed.morePairs & ~field.morePairs) === 0 &&
-    (needed.letters & ~field.letters) === 0
+    (needed.morePairs & ~field.morePairs) === 0
   );
 }

@@ -1,6 +1,7 @@
 import { GAP, PADDING, PUNCTUATION } from './characterClasses';
 import {
   ANY_GAP,
+  atWordStart,
   escaped,
   exactly,
   FEW_LETTERS,
@@ -10,9 +11,7 @@ import {
   lettersOf,
   type Pattern,
   sequence,
-  startingAt,
   uncertain,
-  WORD_START,
 } from './pattern';
 import { unfinishedKana } from './unfinishedInput';
 
@@ -31,7 +30,8 @@ function gapBefore({ previous, gap, character }: Letter): string {
   }
   if (!isSpaced(previous) || !isSpaced(character)) return ANY_GAP;
   if (isSpace) return `[${GAP}]+`;
-  return gap === '' ? ANY_PUNCTUATION : ANY_GAP;
+  // An apostrophe never stands for a space, or "he's" would find "the shop".
+  return gap === '' || gap === "'" ? ANY_PUNCTUATION : ANY_GAP;
 }
 
 const inOrder = (letters: Letter[]) =>
@@ -58,7 +58,7 @@ export function textPattern(query: string): Pattern {
   const pattern = lettersPattern(query);
   const isWornDown =
     HAS_PUNCTUATION.test(query) && lettersOf(query).length <= FEW_LETTERS;
-  return isWornDown ? startingAt(WORD_START, pattern) : pattern;
+  return isWornDown ? atWordStart(pattern) : pattern;
 }
 
 /** Each word of the query, at the start of a word. */
@@ -67,5 +67,5 @@ export function wordPatterns(query: string): Pattern[] {
     .split(BETWEEN_WORDS)
     .map(lettersPattern)
     .filter(word => word.source !== '')
-    .map(word => startingAt(WORD_START, word));
+    .map(atWordStart);
 }
