@@ -22,6 +22,7 @@ export function extendFold(start: string, text: string): string {
       const character = String.fromCodePoint(text.codePointAt(at) ?? unit);
       at += character.length - 1;
       if (JOINING_MARK.test(character)) {
+        // Two units, since a space may lie between a kana and its voicing mark.
         folded =
           folded.slice(0, -2) + foldCharacter(folded.slice(-2) + character);
         isAfterSpace = folded.endsWith(' ');

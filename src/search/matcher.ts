@@ -79,6 +79,7 @@ function withUnfinishedHanzi(
   const text = fieldSearch(stem + pinyin, [patternFinder(goesOn)]);
   const reading = fieldSearch(pinyin, readingFinders(pinyin, lang));
   const halves = inAnyField(text, reading);
+  // Only a text holds Han, so its search can stand in for the reading's.
   const inText = rowTest(text, text);
   const hasBoth = (row: Keyed) =>
     inText(row) && reading.finderFor(row.searchKey.romanization) !== undefined;
