@@ -1,3 +1,6 @@
+import { screen } from '@testing-library/react-native';
+
+import { LANG_CODES } from '@/phrasebook/languages';
 import { failStatement } from '@/test/databaseFile';
 import {
   alerts,
@@ -56,4 +59,16 @@ test('a failed read offers Retry and never looks empty', async () => {
   expect(alerts()).toEqual(["Couldn't load your phrases"]);
   await tap('Retry');
   expect(button(SPANISH)).toBeOnTheScreen();
+});
+
+test('only the cards near the screen are drawn', async () => {
+  const pairs = LANG_CODES.flatMap(first =>
+    LANG_CODES.filter(second => second !== first).map(second => [
+      first,
+      second,
+    ]),
+  );
+  await launchApp({ collections: pairs.map(pair => ({ pair, phrases: [] })) });
+  await tap('Back');
+  expect(screen.getAllByRole('button', { name: /0 phrases/ })).toHaveLength(10);
 });

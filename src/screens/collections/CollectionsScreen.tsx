@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Page } from '@/components/layout/Page';
-import { ScrollingBody } from '@/components/layout/ScrollingBody';
+import { useScrollingColumn } from '@/components/layout/ScrollingBody';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -33,6 +33,7 @@ export default function CollectionsScreen() {
 function CollectionsBody() {
   const { t, counted, pairName } = useMessages();
   const router = useRouter();
+  const column = useScrollingColumn();
   const { collections, reload, remove } = useCollections();
   const [doomed, setDoomed] = useState<CountedCollection | null>(null);
 
@@ -53,22 +54,31 @@ function CollectionsBody() {
 
   return (
     <>
-      <ScrollingBody>
-        <View style={styles.cards}>
-          {collections.map(collection => (
-            <CollectionCard
-              key={collection.id}
-              collection={collection}
-              onOpen={() => router.navigate(paths.phraseList(collection.id))}
-              onAskToDelete={() => setDoomed(collection)}
-            />
-          ))}
-        </View>
-        {newPair}
-        <Wording variant="detail" color={palette.quietInk} style={styles.hint}>
-          {t('deleteCollectionHint')}
-        </Wording>
-      </ScrollingBody>
+      <FlatList
+        data={collections}
+        renderItem={({ item }) => (
+          <CollectionCard
+            collection={item}
+            onOpen={() => router.navigate(paths.phraseList(item.id))}
+            onAskToDelete={() => setDoomed(item)}
+          />
+        )}
+        ItemSeparatorComponent={Gap}
+        ListFooterComponent={
+          <View style={styles.footer}>
+            {newPair}
+            <Wording
+              variant="detail"
+              color={palette.quietInk}
+              style={styles.hint}
+            >
+              {t('deleteCollectionHint')}
+            </Wording>
+          </View>
+        }
+        windowSize={3}
+        contentContainerStyle={column}
+      />
       {doomed && (
         <ConfirmDialog
           title={t('deleteCollectionTitle', { pair: pairName(doomed) })}
@@ -86,7 +96,12 @@ function CollectionsBody() {
   );
 }
 
+function Gap() {
+  return <View style={styles.gap} />;
+}
+
 const styles = StyleSheet.create({
-  cards: { gap: space.s },
+  gap: { height: space.s },
+  footer: { gap: space.l, marginTop: space.l },
   hint: { textAlign: 'center' },
 });
