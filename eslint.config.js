@@ -4,7 +4,14 @@ const reactNative = require('eslint-plugin-react-native');
 const { defineConfig } = require('eslint/config');
 
 const TESTS = ['**/*.test.{ts,tsx}', 'src/test/**'];
-const ENGINES = ['translation', 'romanization', 'speech', 'search', 'db'];
+const ENGINES = [
+  'translation',
+  'romanization',
+  'speech',
+  'search',
+  'db',
+  'backup',
+];
 const LOOK = ['theme', 'i18n'];
 
 /** Each folder of `src`, and the others that it may import. */
@@ -53,7 +60,7 @@ const NO_DEVICE = {
   message: 'phrasebook/ holds pure rules. Pass the device in from startup/.',
 };
 const NO_ADAPTER = {
-  regex: '^@/.*/system[A-Z]|^expo-(sqlite|speech|crypto)',
+  regex: '^@/.*/system[A-Z]|^expo-(sqlite|speech|crypto|file-system)',
   message: 'Only startup/ picks real adapters. Take them from useApp().',
 };
 

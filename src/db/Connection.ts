@@ -7,3 +7,12 @@ export interface Connection {
   getAllAsync<Row>(sql: string, values: SqlValue[]): Promise<Row[]>;
   closeAsync(): Promise<void>;
 }
+
+export const IN_MEMORY = ':memory:';
+
+export interface StorageDevice {
+  /** Makes an empty file where there is none of that name. */
+  connect(name: string): Promise<Connection>;
+  deleteFile(name: string): Promise<void>;
+  randomBytes(count: number): Uint8Array;
+}

@@ -1,10 +1,14 @@
 import type { LanguagePair } from '@/phrasebook/languages';
-import type { Collection, CountedCollection } from '@/phrasebook/model';
+import type {
+  Collection,
+  CountedCollection,
+  Provenance,
+} from '@/phrasebook/model';
 
 import type { Connection } from './Connection';
 import type { WorkQueue } from './workQueue';
 
-const COLUMNS = `id, first_lang AS firstLang, second_lang AS secondLang,
+export const COLLECTION_COLUMNS = `id, first_lang AS firstLang, second_lang AS secondLang,
   created_at AS createdAt, updated_at AS updatedAt`;
 
 export function collectionsTable(queue: WorkQueue, newId: () => string) {
@@ -13,7 +17,7 @@ export function collectionsTable(queue: WorkQueue, newId: () => string) {
     list: () =>
       queue.read(sql =>
         sql.getAllAsync<CountedCollection>(
-          `SELECT ${COLUMNS},
+          `SELECT ${COLLECTION_COLUMNS},
              (SELECT count(*) FROM phrases WHERE collection_id = collections.id)
                AS phraseCount
            FROM collections ORDER BY created_at, rowid`,
@@ -33,31 +37,15 @@ export function collectionsTable(queue: WorkQueue, newId: () => string) {
     find: (id: string) =>
       queue.read(async sql => {
         const [collection] = await sql.getAllAsync<Collection>(
-          `SELECT ${COLUMNS} FROM collections WHERE id = ?`,
+          `SELECT ${COLLECTION_COLUMNS} FROM collections WHERE id = ?`,
           [id],
         );
         return collection ?? null;
       }),
 
     /** Resolves to the id of the pair's collection, made now if there is none. */
-    findOrCreate: ({ firstLang, secondLang }: LanguagePair) =>
-      queue.write(async sql => {
-        const [existing] = await sql.getAllAsync<{ id: string }>(
-          'SELECT id FROM collections WHERE first_lang = ? AND second_lang = ?',
-          [firstLang, secondLang],
-        );
-        if (existing) return existing.id;
-
-        const id = newId();
-        const now = new Date().toISOString();
-        await sql.runAsync(
-          `INSERT INTO collections
-             (id, first_lang, second_lang, created_at, updated_at)
-           VALUES (?, ?, ?, ?, ?)`,
-          [id, firstLang, secondLang, now, now],
-        );
-        return id;
-      }),
+    findOrCreate: (pair: LanguagePair) =>
+      queue.write(sql => findOrCreateCollection(sql, pair, newId())),
 
     /** Its phrases go with it, by cascade. */
     remove: (id: string) =>
@@ -65,6 +53,32 @@ export function collectionsTable(queue: WorkQueue, newId: () => string) {
         await sql.runAsync('DELETE FROM collections WHERE id = ?', [id]);
       }),
   };
+}
+
+export async function findOrCreateCollection(
+  sql: Connection,
+  collection: LanguagePair & Provenance,
+  unusedId: string,
+): Promise<string> {
+  const now = new Date().toISOString();
+  const {
+    firstLang,
+    secondLang,
+    createdAt = now,
+    updatedAt = now,
+  } = collection;
+  const [existing] = await sql.getAllAsync<{ id: string }>(
+    'SELECT id FROM collections WHERE first_lang = ? AND second_lang = ?',
+    [firstLang, secondLang],
+  );
+  if (existing) return existing.id;
+
+  await sql.runAsync(
+    `INSERT INTO collections (id, first_lang, second_lang, created_at, updated_at)
+     VALUES (?, ?, ?, ?, ?)`,
+    [unusedId, firstLang, secondLang, createdAt, updatedAt],
+  );
+  return unusedId;
 }
 
 export async function markCollectionChanged(

@@ -5,20 +5,13 @@ import type { Connection } from './Connection';
 /** The list's order, which the index `phrases_in_order` serves. */
 const ORDER_KEY = 'sort_index, created_at, id';
 
-export interface OrderKey {
-  sortIndex: number;
-  createdAt: string;
-  id: string;
-}
-
 /** SQL and values for a collection's rows in order, from the top or past a row. */
-export function rowsAfter(collectionId: string, after: OrderKey | null) {
-  const past = after ? `AND (${ORDER_KEY}) > (?, ?, ?)` : '';
+export function rowsAfter(collectionId: string, afterId: string | null) {
+  const past = `AND (${ORDER_KEY}) > (SELECT ${ORDER_KEY} FROM phrases WHERE id = ?)`;
   return {
-    from: `FROM phrases WHERE collection_id = ? ${past} ORDER BY ${ORDER_KEY}`,
-    values: after
-      ? [collectionId, after.sortIndex, after.createdAt, after.id]
-      : [collectionId],
+    from: `FROM phrases WHERE collection_id = ? ${afterId === null ? '' : past}
+      ORDER BY ${ORDER_KEY}`,
+    values: afterId === null ? [collectionId] : [collectionId, afterId],
   };
 }
 
@@ -32,18 +25,15 @@ export async function storeMove(
   { id, afterId }: Move,
 ): Promise<boolean> {
   const above =
-    afterId === null ? null : await orderKeyOf(sql, collectionId, afterId);
-  const { from, values } = rowsAfter(collectionId, above);
-  const [below] = await sql.getAllAsync<Omit<OrderKey, 'createdAt'>>(
+    afterId === null ? null : await sortIndexOf(sql, collectionId, afterId);
+  const { from, values } = rowsAfter(collectionId, afterId);
+  const [below] = await sql.getAllAsync<{ id: string; sortIndex: number }>(
     `SELECT id, sort_index AS sortIndex ${from} LIMIT 1`,
     values,
   );
   if (id === afterId || id === below?.id) return false;
 
-  const sortIndex = sortIndexBetween(
-    above?.sortIndex ?? null,
-    below?.sortIndex ?? null,
-  );
+  const sortIndex = sortIndexBetween(above, below?.sortIndex ?? null);
   const { changes } = await sql.runAsync(
     `UPDATE phrases SET sort_index = coalesce(?, sort_index)
      WHERE id = ? AND collection_id = ?`,
@@ -54,18 +44,13 @@ export async function storeMove(
   return true;
 }
 
-async function orderKeyOf(
-  sql: Connection,
-  collectionId: string,
-  id: string,
-): Promise<OrderKey> {
-  const [key] = await sql.getAllAsync<OrderKey>(
-    `SELECT sort_index AS sortIndex, created_at AS createdAt, id
-     FROM phrases WHERE id = ? AND collection_id = ?`,
+async function sortIndexOf(sql: Connection, collectionId: string, id: string) {
+  const [row] = await sql.getAllAsync<{ sortIndex: number }>(
+    'SELECT sort_index AS sortIndex FROM phrases WHERE id = ? AND collection_id = ?',
     [id, collectionId],
   );
-  if (!key) throw new Error('The phrase above no longer exists');
-  return key;
+  if (!row) throw new Error('The phrase above no longer exists');
+  return row.sortIndex;
 }
 
 /** Numbers the rows 1..n. The moved row sorts by the key of the row above it. */

@@ -3,18 +3,18 @@ import type { Move } from '@/phrasebook/ordering';
 
 import { markCollectionChanged } from './collections';
 import type { Connection } from './Connection';
-import { type OrderKey, rowsAfter, storeMove } from './phraseOrder';
+import { deleteDraft } from './drafts';
+import { rowsAfter, storeMove } from './phraseOrder';
 import type { WorkQueue } from './workQueue';
 
-const COLUMNS = `id, collection_id AS collectionId, source_text AS sourceText,
-  translation, romanization, translation_origin AS translationOrigin,
-  romanization_origin AS romanizationOrigin, sort_index AS sortIndex,
-  created_at AS createdAt, updated_at AS updatedAt`;
+export const PHRASE_COLUMNS = `id, source_text AS sourceText, translation,
+  romanization, translation_origin AS translationOrigin,
+  romanization_origin AS romanizationOrigin`;
 
-const CONTENT_COLUMNS = `source_text, translation, romanization,
+export const CONTENT_COLUMNS = `source_text, translation, romanization,
   translation_origin, romanization_origin`;
 
-const contentValues = (content: PhraseContent) => [
+export const contentValues = (content: PhraseContent) => [
   content.sourceText,
   content.translation,
   content.romanization,
@@ -38,10 +38,10 @@ export function phrasesTable(queue: WorkQueue, newId: () => string) {
 
   return {
     /** Up to `limit` phrases in the user's order, from the top or past a row. */
-    readPage(collectionId: string, after: OrderKey | null, limit: number) {
-      const { from, values } = rowsAfter(collectionId, after);
+    readPage(collectionId: string, afterId: string | null, limit: number) {
+      const { from, values } = rowsAfter(collectionId, afterId);
       return queue.read(sql =>
-        sql.getAllAsync<Phrase>(`SELECT ${COLUMNS} ${from} LIMIT ?`, [
+        sql.getAllAsync<Phrase>(`SELECT ${PHRASE_COLUMNS} ${from} LIMIT ?`, [
           ...values,
           limit,
         ]),
@@ -59,6 +59,7 @@ export function phrasesTable(queue: WorkQueue, newId: () => string) {
              (SELECT max(sort_index) FROM phrases WHERE collection_id = ?), 0))`,
           [...contentValues(content), id, now, now, collectionId, collectionId],
         );
+        await deleteDraft(sql, collectionId, null);
         return true;
       });
       return id;
@@ -73,6 +74,7 @@ export function phrasesTable(queue: WorkQueue, newId: () => string) {
           [...contentValues(content), now, id, collectionId],
         );
         if (changes === 0) throw new Error('The phrase no longer exists');
+        await deleteDraft(sql, collectionId, id);
         return true;
       }),
 

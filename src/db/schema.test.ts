@@ -46,8 +46,11 @@ describe('collections', () => {
 
 test('an edit changes the content and the times of change alone', async () => {
   jest.useFakeTimers({ now: new Date('2027-03-01T10:00:00Z') });
-  const { storage, id, idOf } = await openBook({ labels: ['A', 'B'] });
-  const [a, b] = await storage.phrases.readPage(id, null, 9);
+  const { storage, id, idOf, sortIndexes } = await openBook({
+    labels: ['A', 'B'],
+  });
+  const phrases = async () => (await storage.copyOut())[0].phrases;
+  const [a, b] = await phrases();
   const updatedAt = '2027-03-02T10:00:00.000Z';
   const content = phrase('C', {
     romanization: 'c',
@@ -58,10 +61,8 @@ test('an edit changes the content and the times of change alone', async () => {
   await storage.phrases.update(id, idOf('A'), content);
   jest.useRealTimers();
 
-  expect(await storage.phrases.readPage(id, null, 9)).toEqual([
-    { ...a, ...content, updatedAt },
-    b,
-  ]);
+  expect(await phrases()).toEqual([{ ...a, ...content, updatedAt }, b]);
+  expect(sortIndexes()).toEqual([1, 2]);
   expect(await storage.collections.find(id)).toMatchObject({
     createdAt: '2027-03-01T10:00:00.000Z',
     updatedAt,
@@ -91,7 +92,7 @@ test.each([
   ["UPDATE phrases SET collection_id = 'unknown'", 'FOREIGN KEY'],
   ['UPDATE collections SET second_lang = first_lang', 'CHECK'],
   ["INSERT INTO collections VALUES ('x', 'en', 'es', '', '')", 'UNIQUE'],
-  ['INSERT INTO settings VALUES (2, 0.5, NULL)', 'CHECK'],
+  ['INSERT INTO settings VALUES (2, 0.5, NULL, NULL)', 'CHECK'],
   ['UPDATE settings SET speech_rate = 0.29', 'CHECK'],
   ['UPDATE settings SET speech_rate = 0.71', 'CHECK'],
   ["UPDATE settings SET last_collection_id = 'unknown'", 'FOREIGN KEY'],
@@ -108,6 +109,7 @@ describe('settings', () => {
     expect(await storage.settings.read()).toEqual({
       speechRate: 0.5,
       lastCollectionId: null,
+      unseenRepair: null,
     });
   });
 

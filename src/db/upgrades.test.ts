@@ -1,8 +1,15 @@
 import { copyFileSync, readFileSync } from 'node:fs';
 
 import { loadBook, phrase } from '@/test/book';
-import { expectSound, scratchPaths, select } from '@/test/databaseFile';
+import { launchOn } from '@/test/damage';
+import {
+  expectSound,
+  failStatement,
+  scratchPaths,
+  select,
+} from '@/test/databaseFile';
 
+import { openStorage } from './openStorage';
 import { UPGRADES } from './upgrades';
 
 const newPath = scratchPaths();
@@ -43,7 +50,8 @@ describe.each(UPGRADES.map((_, index) => index + 1))(
             row.translationOrigin,
             row.romanizationOrigin,
           ]);
-        collections.push({ firstLang, secondLang, phrases });
+        const draft = store.drafts.get(null) ?? undefined;
+        collections.push({ firstLang, secondLang, phrases, draft });
       }
       const { speechRate, lastCollectionId } = await storage.settings.read();
       const last = await storage.collections.find(lastCollectionId);
@@ -54,6 +62,22 @@ describe.each(UPGRADES.map((_, index) => index + 1))(
         collections,
       }).toEqual(held);
       expectSound(file);
+    });
+
+    test('can be read on a full disk, and is upgraded once there is room', async () => {
+      const path = newPath();
+      copyFileSync(fixture, path);
+      const { phrases, device } = await launchOn(path, openStorage, full =>
+        failStatement(full, 0, { matching: /COMMIT/, inARow: Infinity }),
+      );
+      expect(phrases).toHaveLength(
+        held.collections.flatMap(each => each.phrases).length,
+      );
+      device.beforeStatement = () => {};
+      await phrases[0].store.add(phrase('new'));
+      expect(select(device.file(), 'PRAGMA user_version')).toEqual([
+        { user_version: UPGRADES.length },
+      ]);
     });
 
     test('ends with the schema of a new file, and takes writes', async () => {

@@ -1,3 +1,5 @@
+import type { Connection } from './Connection';
+
 /**
  * Step n takes a file from version n - 1 to version n. Phones hold files made
  * by every released step, so add a new step and never change an old one.
@@ -41,4 +43,27 @@ export const UPGRADES: readonly string[] = [
 
   INSERT INTO settings (id, speech_rate) VALUES (1, 0.5);
   `,
+  `
+  CREATE TABLE drafts (
+    collection_id TEXT NOT NULL REFERENCES collections (id) ON DELETE CASCADE,
+    phrase_id TEXT REFERENCES phrases (id) ON DELETE CASCADE,
+    content TEXT NOT NULL
+  ) STRICT;
+
+  ALTER TABLE settings ADD COLUMN unseen_repair TEXT
+    CHECK (unseen_repair IN ('whole', 'partial'));
+  `,
 ];
+
+/** From this version on, lists can be read before the upgrade, which a full disk may refuse. */
+export const OLDEST_READABLE = 1;
+
+/** Call in a transaction, with foreign keys off, or rebuilding a table would cascade. */
+export async function upgrade(
+  sql: Connection,
+  from: number,
+  to = UPGRADES.length,
+) {
+  for (const step of UPGRADES.slice(from, to)) await sql.execAsync(step);
+  await sql.execAsync(`PRAGMA user_version = ${to}`);
+}

@@ -1,4 +1,4 @@
-import { EN_RU, labelled, loadBook, phrase } from '@/test/book';
+import { EN_ES, EN_RU, labelled, loadBook, phrase } from '@/test/book';
 import {
   everyRow,
   expectSound,
@@ -19,7 +19,12 @@ const WRITES = {
   drop: book => book.drop('C', null),
   renumber: book => book.drop('C', 'A'),
   'speech rate': book => book.storage.settings.setSpeechRate(0.6),
-  'last collection': book => book.library.rememberAsLast(book.id),
+  'last collection': book => book.storage.settings.setLastCollection(book.id),
+  restore: book =>
+    book.storage.copyIn([
+      { ...EN_ES, phrases: [phrase('D')] },
+      { ...EN_RU, phrases: [phrase('E')] },
+    ]),
 };
 
 async function crowdedBook() {

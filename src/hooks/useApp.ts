@@ -1,9 +1,11 @@
 import type { Href } from 'expo-router';
 import { createContext, use } from 'react';
 
+import type { FilePicker } from '@/backup/FilePicker';
 import type { Transliterator } from '@/romanization/Transliterator';
 import type { SpeechPlayer } from '@/speech/speechPlayer';
 import type { Library } from '@/stores/library';
+import type { RepairStore } from '@/stores/repairStore';
 import type { SpeechRateStore } from '@/stores/speechRateStore';
 import type { ToastStore } from '@/stores/toastStore';
 import type { Translator } from '@/translation/Translator';
@@ -12,11 +14,13 @@ import type { Translator } from '@/translation/Translator';
 export interface RunningApp {
   launchTarget: Href;
   library: Library;
+  repair: RepairStore;
   speechRate: SpeechRateStore;
   toasts: ToastStore;
   speech: SpeechPlayer;
   translator: Translator;
   transliterator: Transliterator;
+  filePicker: FilePicker;
 }
 
 export const RunningAppContext = createContext<RunningApp | null>(null);

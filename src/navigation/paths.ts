@@ -1,5 +1,6 @@
 /** Destinations carry ids only; each screen reads what it shows. */
 export const paths = {
+  launch: '/',
   choosePair: '/choose-pair',
   firstRun: '/choose-pair?firstRun=1',
   collections: '/collections',

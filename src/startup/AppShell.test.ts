@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { failStatement } from '@/test/databaseFile';
+import { encodeBackup } from '@/backup/backupFormat';
+import { EN_ES, phrase } from '@/test/book';
 import { alerts, button, launchApp, listed, tap } from '@/test/launchApp';
-import { CHINA, SPAIN } from '@/test/samples';
+import { CHINA, numbered, SPAIN } from '@/test/samples';
 
 test('launches into the collection last opened, with Collections behind it', async () => {
   const app = await launchApp({ collections: [SPAIN, CHINA] });
@@ -26,14 +27,15 @@ test('launches into Collections when none was last opened', async () => {
 test('a failed open offers Retry and resets nothing', async () => {
   await launchApp({
     collections: [SPAIN],
-    beforeLaunch: sqlite => failStatement(sqlite, 0),
+    beforeLaunch: sqlite =>
+      jest.spyOn(sqlite, 'connect').mockRejectedValueOnce(new Error('Locked')),
   });
   expect(alerts()).toEqual(["Couldn't open your phrasebook"]);
   await tap('Retry');
   expect(listed()).toHaveLength(5);
 });
 
-test('a launch writes nothing, and checks the file only after reading the list', async () => {
+test('a launch writes nothing, and checks the file only after reading the first rows', async () => {
   const statements = [];
   await launchApp({
     collections: [SPAIN],
@@ -42,20 +44,50 @@ test('a launch writes nothing, and checks the file only after reading the list',
   });
   expect(listed()).toHaveLength(5);
   expect(statements).not.toContain('BEGIN IMMEDIATE');
-  expect(statements.at(-1)).toMatch(/quick_check/);
+  const at = pattern => statements.findIndex(sql => pattern.test(sql));
+  expect(at(/integrity_check/)).toBeGreaterThan(at(/AS sourceText/));
 });
 
-test('damage that no read meets is still reported', async () => {
-  await launchApp({
-    collections: [SPAIN],
-    beforeLaunch: sqlite =>
-      sqlite
-        .file()
-        .exec(
-          `PRAGMA ignore_check_constraints = ON; UPDATE phrases SET translation = ''`,
-        ),
+describe('a damaged file', () => {
+  const zeroPage = page => file => file.fill(0, page * 4096, (page + 1) * 4096);
+
+  test('is repaired, and says so at each launch until that is closed', async () => {
+    const app = await launchApp({ collections: [SPAIN], spoil: zeroPage(6) });
+    expect(listed()).toHaveLength(5);
+    await app.relaunch();
+    expect(alerts()).toEqual([
+      'Your phrasebook was damaged. Recovered 5 phrases, and none is missing.',
+    ]);
+    await tap('Close');
+    await app.relaunch();
+    expect(alerts()).toEqual([]);
   });
-  expect(screen.getByText(/may be damaged/)).toBeOnTheScreen();
+
+  test('that lost phrases says that too', async () => {
+    await launchApp({
+      collections: [numbered(100)],
+      spoil: file =>
+        zeroPage(Math.floor(file.indexOf('Frase 99') / 4096))(file),
+    });
+    expect(alerts()).toEqual([expect.stringMatching(/some may be missing/)]);
+  });
+
+  test('of which nothing can be read offers a fresh start', async () => {
+    await launchApp({ collections: [SPAIN], spoil: zeroPage(0) });
+    expect(screen.getByText(/no phrase in it can be read/)).toBeOnTheScreen();
+    await tap('Start afresh');
+    expect(button('Continue')).toBeOnTheScreen();
+  });
+
+  test('of which nothing can be read takes a backup, and names a bad one', async () => {
+    const app = await launchApp({ collections: [SPAIN], spoil: zeroPage(0) });
+    app.filePicker.file = Buffer.from('[]');
+    await tap('Restore a backup');
+    expect(alerts()).toContain("This file isn't a phrasebook backup.");
+    app.filePicker.file = encodeBackup([{ ...EN_ES, phrases: [phrase('A')] }]);
+    await tap('Restore a backup');
+    expect(button('English to Spanish, 1 phrase')).toBeOnTheScreen();
+  });
 });
 
 test('a file from a newer version is named as such', async () => {

@@ -1,4 +1,6 @@
-import { Stack } from 'expo-router';
+import { useFonts } from 'expo-font';
+import { Stack, useRouter } from 'expo-router';
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -7,11 +9,14 @@ import {
 } from 'react-native-reanimated';
 
 import { StrayPressGuard } from '@/components/presses/StrayPressGuard';
+import { useApp } from '@/hooks/useApp';
+import { paths } from '@/navigation/paths';
 import { palette } from '@/theme/palette';
+import { READING_FONT } from '@/theme/textStyles';
 
 import { InterfaceLanguage } from './InterfaceLanguage';
 import { ScreenFailure } from './ScreenFailure';
-import { StartGate } from './StartGate';
+import { StorageGate } from './StorageGate';
 import { ToastHost } from './ToastHost';
 
 // The drag library passes dependency lists, which draws a warning for each row.
@@ -24,27 +29,39 @@ export const unstable_settings = {
 };
 
 export default function AppShell() {
+  // Readings fall back to the system font, so a font error stops nothing.
+  const [hasFont, fontError] = useFonts({
+    [READING_FONT]: require('../../assets/fonts/NotoSans-Readings.ttf'),
+  });
   return (
     <GestureHandlerRootView style={styles.page}>
       <InterfaceLanguage>
         <StrayPressGuard style={styles.page}>
-          <StartGate>
-            {/* Android too: drawn edge to edge, its window no longer resizes. */}
-            <KeyboardAvoidingView behavior="padding" style={styles.page}>
-              <View role="main" style={styles.page}>
-                <Stack
-                  screenOptions={{
-                    headerShown: false,
-                    contentStyle: styles.page,
-                  }}
-                />
-                <ToastHost />
-              </View>
-            </KeyboardAvoidingView>
-          </StartGate>
+          <StorageGate>{(hasFont || fontError) && <Screens />}</StorageGate>
         </StrayPressGuard>
       </InterfaceLanguage>
     </GestureHandlerRootView>
+  );
+}
+
+function Screens() {
+  const router = useRouter();
+  const { repair } = useApp();
+  // A repair takes down the screens that had opened, so it launches again.
+  useEffect(() => {
+    if (repair.getState().report) router.navigate(paths.launch);
+  }, [repair, router]);
+
+  return (
+    // Android too: drawn edge to edge, its window no longer resizes.
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View role="main" style={styles.page}>
+        <Stack
+          screenOptions={{ headerShown: false, contentStyle: styles.page }}
+        />
+        <ToastHost />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -5,13 +5,17 @@ import { useStore } from 'zustand';
 import { Toast } from '@/components/ui/Toast';
 import { useApp } from '@/hooks/useApp';
 
+import { RepairToast } from './RepairToast';
+
 export function ToastHost() {
   const { toasts } = useApp();
   const toast = useStore(toasts, state => state.toast);
   const screen = usePathname();
 
   // A message is about the screen that it appeared on.
-  useEffect(() => toasts.hide, [screen, toasts]);
+  useEffect(() => {
+    if (toasts.getState().toast?.nextScreen !== screen) toasts.hide();
+  }, [screen, toasts]);
 
   useEffect(() => {
     if (!toast?.shownMs) return undefined;
@@ -19,7 +23,6 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast, toasts]);
 
-  return (
-    toast && <Toast text={toast.text} link={toast.link} onClose={toasts.hide} />
-  );
+  if (!toast) return <RepairToast />;
+  return <Toast text={toast.text} link={toast.link} onClose={toasts.hide} />;
 }

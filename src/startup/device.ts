@@ -1,6 +1,7 @@
 import { getRandomValues } from 'expo-crypto';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
+import { systemFilePicker } from '@/backup/systemFilePicker';
 import { systemTransliterator } from '@/romanization/systemTransliterator';
 import { systemNarrator } from '@/speech/systemNarrator';
 import { systemTranslator } from '@/translation/systemTranslator';
@@ -9,10 +10,13 @@ import type { Device } from './startApp';
 
 /** The one place where real adapters are chosen, and all that tests replace. */
 export const device: Device = {
-  connect: () => openDatabaseAsync('phrasebook.db'),
+  // Or all in-memory databases would be one.
+  connect: name => openDatabaseAsync(name, { useNewConnection: true }),
+  deleteFile: deleteDatabaseAsync,
   // Not getRandomBytes, which can fall back to Math.random.
   randomBytes: count => getRandomValues(new Uint8Array(count)),
   translator: systemTranslator,
   transliterator: systemTransliterator,
   narrator: systemNarrator,
+  filePicker: systemFilePicker,
 };

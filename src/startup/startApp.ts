@@ -1,14 +1,15 @@
-import {
-  type OpenFailure,
-  openStorage,
-  type StorageDevice,
-} from '@/db/openStorage';
+import type { FilePicker } from '@/backup/FilePicker';
+import type { StorageDevice } from '@/db/Connection';
+import { openStorage, type Storage } from '@/db/openStorage';
+import { type RepairOutcome, repairStorage } from '@/db/repair/repairStorage';
 import type { RunningApp } from '@/hooks/useApp';
 import { launchTarget } from '@/navigation/launchTarget';
 import type { Transliterator } from '@/romanization/Transliterator';
 import type { Narrator } from '@/speech/Narrator';
 import { createSpeechPlayer } from '@/speech/speechPlayer';
+import type { CollectionStore } from '@/stores/collectionStore';
 import { createLibrary } from '@/stores/library';
+import { createRepairStore } from '@/stores/repairStore';
 import { createSpeechRateStore } from '@/stores/speechRateStore';
 import { createToastStore } from '@/stores/toastStore';
 import type { Translator } from '@/translation/Translator';
@@ -17,44 +18,80 @@ export interface Device extends StorageDevice {
   translator: Translator;
   transliterator: Transliterator;
   narrator: Narrator;
+  filePicker: FilePicker;
 }
 
-export type StartOutcome =
-  | { app: RunningApp; isDamaged: Promise<boolean>; close(): Promise<void> }
-  | { failure: OpenFailure };
+export type StartFailure = Exclude<RepairOutcome, Storage>;
 
-export async function startApp(device: Device): Promise<StartOutcome> {
-  const storage = await openStorage(device);
-  if (typeof storage === 'string') return { failure: storage };
+/** A way to get storage: as it is, repaired, or afresh. */
+export type Opener = (device: Device) => Promise<RepairOutcome>;
 
+type Show = (outcome: RunningApp | StartFailure | null) => void;
+
+/**
+ * Shows the app as soon as it can be read. If the file then proves damaged, it
+ * is repaired and the app shown again. Resolves to the storage left open.
+ */
+export async function startApp(
+  device: Device,
+  open: Opener,
+  show: Show,
+): Promise<Storage | null> {
+  const storage = await open(device).catch(() => 'unreachable' as const);
+  const outcome =
+    typeof storage === 'string' ? storage : await run(device, storage, show);
+  if (typeof outcome !== 'string') return outcome;
+  if (outcome === 'damaged' && open === openStorage) {
+    show(null);
+    return startApp(device, repairStorage, show);
+  }
+  show(outcome);
+  return null;
+}
+
+async function run(device: Device, storage: Storage, show: Show) {
   try {
-    const { speechRate, lastCollectionId } = await storage.settings.read();
+    const { speechRate, lastCollectionId, unseenRepair } =
+      await storage.settings.read();
+    // With no list to hurry for, the check comes first: damage can look like a first run.
+    if (lastCollectionId === null) await expectSound(storage);
     const hasCollections =
       lastCollectionId !== null || !(await storage.collections.isEmpty());
-    const app: RunningApp = {
+    const library = createLibrary(storage, lastCollectionId);
+    // Read while the first screens mount, so that the list opens with its rows.
+    const rowsRead =
+      lastCollectionId !== null && firstRows(library.storeOf(lastCollectionId));
+    show({
       launchTarget: launchTarget(hasCollections, lastCollectionId),
-      library: createLibrary(storage, lastCollectionId),
+      library,
+      repair: await createRepairStore(storage, unseenRepair),
       speechRate: createSpeechRateStore(storage, speechRate),
       toasts: createToastStore(),
       speech: createSpeechPlayer(device.narrator),
       translator: device.translator,
       transliterator: device.transliterator,
-    };
-    // Read while the first screens mount, so that the list opens with its rows.
-    const loading =
-      lastCollectionId === null
-        ? null
-        : app.library.storeOf(lastCollectionId).load();
-    // A damaged page can hide rows without an error, so look once they are shown.
-    const isDamaged = Promise.resolve(loading)
-      .then(storage.checkFile)
-      .then(
-        () => false,
-        () => storage.close().then(() => true),
-      );
-    return { app, isDamaged, close: storage.close };
+      filePicker: device.filePicker,
+    });
+    await rowsRead;
+    await expectSound(storage);
+    return storage;
   } catch {
     await storage.close();
-    return { failure: 'unreadable' };
+    return 'damaged';
   }
+}
+
+async function expectSound(storage: Storage) {
+  if ((await storage.getReady()) === 'damaged') throw new Error('Damaged');
+}
+
+function firstRows(store: CollectionStore): Promise<void> {
+  return new Promise(resolve => {
+    const stopWatching = store.subscribe(({ status }) => {
+      if (status === 'loading') return;
+      stopWatching();
+      resolve();
+    });
+    void store.load();
+  });
 }

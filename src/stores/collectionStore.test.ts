@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import { labelled, loadBook, openBook, phrase } from '@/test/book';
 import { failStatement, statementsOf } from '@/test/databaseFile';
 
@@ -11,7 +13,7 @@ function watch(store, pick) {
 }
 
 describe('loading', () => {
-  test.each([0, 1, 29, 30, 31, 279, 280, 281, 530, 531])(
+  test.each([0, 1, 29, 30, 31, 1029, 1030, 1031])(
     'reads all of %i phrases once',
     async count => {
       const book = await loadBook({ labels: labelled(count) });
@@ -37,39 +39,69 @@ describe('loading', () => {
     expect(book.shown()).toEqual(book.stored());
   });
 
-  test('writes made between pages land once each', async () => {
-    const book = await openBook({ labels: labelled(600) });
+  test('writes made between pages wait for no later page, and land once each', async () => {
+    const book = await openBook({ labels: labelled(2100) });
     const writes = await new Promise(resolve => {
       const stopWatching = book.store.subscribe(() => {
         stopWatching();
         resolve([
-          book.drop('P1', 'P600'),
           book.store.add(phrase('new')),
-          book.store.remove(book.idOf('P30')),
-          book.store.update(book.idOf('P31'), phrase('edited')),
-          book.drop('P599', null),
+          book.drop('P30', null),
+          book.store.remove(book.idOf('P29')),
+          book.store.update(book.idOf('P28'), phrase('edited')),
         ]);
       });
       void book.store.load();
     });
     await Promise.all(writes);
+    expect(book.store.getState().status).toBe('partial');
+    expect(book.shown().at(-1)).toBe('new');
+    await Promise.all([book.drop('P1', 'new'), book.store.load()]);
 
-    const all = labelled(600);
+    const all = labelled(2100);
     const expected = [
-      ...['P599', ...all.slice(1, 29), 'edited', ...all.slice(31, 598)],
-      ...['P600', 'P1', 'new'],
+      ...['P30', ...all.slice(1, 27), 'edited', ...all.slice(30)],
+      ...['new', 'P1'],
     ];
     expect(book.shown()).toEqual(expected);
     expect(book.stored()).toEqual(expected);
   });
 
+  test('any writes among the rows shown so far leave the list as the file has it', async () => {
+    const pick = fc.integer({ min: -3, max: 3 });
+    const write = fc.tuple(
+      fc.constantFrom('add', 'move', 'remove'),
+      pick,
+      pick,
+    );
+    await fc.assert(
+      fc.asyncProperty(fc.array(write, { minLength: 8 }), async writes => {
+        const book = await openBook({ labels: labelled(40) });
+        const { store } = book;
+        // A failed page leaves the rest unread while the writes are made.
+        failStatement(book.device, 1, { matching: PAGE_READ });
+        await store.load();
+        for (const [kind, one, other] of writes) {
+          const { phrases } = store.getState();
+          const [id, afterId] = [one, other].map(at => phrases.at(at).id);
+          if (kind === 'add') await store.add(phrase(`new ${one}`));
+          if (kind === 'move') await store.move({ id, afterId });
+          if (kind === 'remove') await store.remove(id);
+        }
+        await store.load();
+        expect(book.shown()).toEqual(book.stored());
+      }),
+      { seed: 1, numRuns: 40 },
+    );
+  });
+
   test.each([
     ['the collection', 0],
-    ['the first page', 1],
-    ['the second page', 2],
-    ['the last page', 3],
+    ['the first page', 2],
+    ['the second page', 3],
+    ['the last page', 4],
   ])('a failed read of %s is a failure, and Retry mends it', async (_, nth) => {
-    const book = await openBook({ labels: labelled(540) });
+    const book = await openBook({ labels: labelled(1040) });
     const seen = watch(book.store, state => state.status);
     failStatement(book.device, nth);
     await book.store.load();
@@ -80,7 +112,7 @@ describe('loading', () => {
     expect(seen.at(-1)).toBe('loading');
     await retrying;
     expect(seen.at(-1)).toBe('complete');
-    expect(book.shown()).toEqual(labelled(540));
+    expect(book.shown()).toEqual(labelled(1040));
   });
 
   test('a phrase saved while the list has failed is there once after Retry', async () => {

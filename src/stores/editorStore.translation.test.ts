@@ -388,6 +388,7 @@ describe('availability', () => {
     await wait(3000);
     await editor.translations[0].answer('Hola');
     expect([shown(editor), notice(editor)]).toEqual(['Hola', null]);
+    await wait(250);
     expect(jest.getTimerCount()).toBe(0);
   });
 

@@ -18,6 +18,7 @@ import {
   FIELD_NAMES,
   type FieldName,
 } from '@/phrasebook/draft/field';
+import { encodeDraft, resumeDraft } from '@/phrasebook/draft/keptDraft';
 import type { LanguagePair } from '@/phrasebook/languages';
 import type { PhraseContent } from '@/phrasebook/model';
 import { createReadingSuggester } from '@/romanization/readingSuggester';
@@ -26,11 +27,17 @@ import { createPackWatcher, type PackStatus } from '@/translation/packWatcher';
 import { createTranslationSuggester } from '@/translation/translationSuggester';
 import type { Translator } from '@/translation/Translator';
 
+// The most typing that a kill can take, and the least time between two writes.
+const KEEP_AFTER_MS = 250;
+
 interface Dependencies {
   pair: LanguagePair;
   saved: PhraseContent | null;
+  /** What `keep` was last given for this phrase. */
+  kept: string | null;
   translator: Translator;
   transliterator: Transliterator;
+  keep(draft: string | null): void;
   save(content: PhraseContent): Promise<void>;
   remove(): Promise<unknown>;
 }
@@ -44,9 +51,9 @@ export type EditorStore = ReturnType<typeof createEditorStore>;
 
 /** One opening of the editor: asks and writes what its state calls for. */
 export function createEditorStore(dependencies: Dependencies) {
-  const { pair, saved, translator, transliterator } = dependencies;
+  const { pair, saved, kept, translator, transliterator } = dependencies;
   const store = createStore<EditorState & { packs: Packs }>(() => ({
-    draft: openDraft(pair, saved),
+    draft: resumeDraft(openDraft(pair, saved), kept),
     step: { name: 'editing' },
     packs: {},
   }));
@@ -89,6 +96,17 @@ export function createEditorStore(dependencies: Dependencies) {
     if (status === 'installed' && (wasMissing || hasFailed)) askNow(field);
   }
 
+  let keepTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function keepNow() {
+    clearTimeout(keepTimer);
+    keepTimer = undefined;
+    const { draft, step } = store.getState();
+    // A write ends the draft by itself, if it succeeds.
+    if (step.name === 'writing') return;
+    dependencies.keep(step.name === 'closed' ? null : encodeDraft(draft));
+  }
+
   function dispatch(event: EditorEvent) {
     const before = store.getState();
     const { draft, step } = nextEditorState(before, event);
@@ -105,7 +123,12 @@ export function createEditorStore(dependencies: Dependencies) {
       }
     }
 
+    if (draft !== before.draft) {
+      keepTimer ??= setTimeout(keepNow, KEEP_AFTER_MS);
+    }
+
     if (step === before.step) return;
+    if (before.step.name === 'writing' || step.name === 'closed') keepNow();
     if (step.name === 'awaitingTranslation') askNow(translatedField(draft));
     if (step.name === 'awaitingReading') askNow('reading');
     if (step.name === 'writing') {
@@ -130,14 +153,17 @@ export function createEditorStore(dependencies: Dependencies) {
     ...store,
     dispatch,
     checkPacks,
+    keepNow,
     downloadPack: (field: TranslatedField) => suggesters[field].pack.download(),
 
     start() {
       checkPacks();
       askNow('reading');
+      if (kept !== null) askNow(translatedField(store.getState().draft));
     },
 
     stop() {
+      keepNow();
       for (const field of FIELD_NAMES) suggesters[field]?.cancel();
       suggesters.translation.pack.stop();
       suggesters.sourceText.pack.stop();

@@ -1,4 +1,5 @@
 import type { Storage } from '@/db/openStorage';
+import type { CopiedCollection } from '@/phrasebook/model';
 
 import { type CollectionStore, createCollectionStore } from './collectionStore';
 
@@ -11,6 +12,7 @@ export function createLibrary(storage: Storage, lastId: string | null = null) {
   return {
     list: storage.collections.list,
     findOrCreate: storage.collections.findOrCreate,
+    copyOut: storage.copyOut,
 
     storeOf(id: string): CollectionStore {
       const store = stores.get(id) ?? createCollectionStore(storage, id);
@@ -23,6 +25,16 @@ export function createLibrary(storage: Storage, lastId: string | null = null) {
       if (id === lastId) return;
       lastId = id;
       await storage.settings.setLastCollection(id).catch(() => (lastId = null));
+    },
+
+    /** Resolves to the number of phrases added. */
+    async copyIn(copies: CopiedCollection[]) {
+      const added = await storage.copyIn(copies);
+      for (const [id, store] of stores) {
+        if (store.getState().status === 'missing') stores.delete(id);
+        else void store.readAdded();
+      }
+      return added;
     },
 
     async remove(id: string) {

@@ -1,11 +1,9 @@
 import type { LangCode, LanguagePair } from '@/phrasebook/languages';
-import type { PhraseContent } from '@/phrasebook/model';
+import type { Phrase } from '@/phrasebook/model';
 import { readingSideOf } from '@/phrasebook/readingSide';
 import { type SearchKey, searchKeyOf } from '@/search/phraseSearch';
 
-/** A phrase as the list holds it: its place is its position in the array. */
-export interface ListedPhrase extends PhraseContent {
-  id: string;
+export interface ListedPhrase extends Phrase {
   searchKey: SearchKey;
 }
 
@@ -13,18 +11,16 @@ export function readingLangOf(pair: LanguagePair): LangCode | null {
   return readingSideOf(pair)?.lang ?? null;
 }
 
-export function toListedPhrase(
-  pair: LanguagePair,
-  id: string,
-  content: PhraseContent,
-): ListedPhrase {
-  return {
-    id,
-    sourceText: content.sourceText,
-    translation: content.translation,
-    romanization: content.romanization,
-    translationOrigin: content.translationOrigin,
-    romanizationOrigin: content.romanizationOrigin,
-    searchKey: searchKeyOf(content, readingLangOf(pair)),
+export function toListedPhrase(pair: LanguagePair, phrase: Phrase) {
+  // Spelled out: a spread is slower, and this runs for every phrase at launch.
+  const row: ListedPhrase = {
+    id: phrase.id,
+    sourceText: phrase.sourceText,
+    translation: phrase.translation,
+    romanization: phrase.romanization,
+    translationOrigin: phrase.translationOrigin,
+    romanizationOrigin: phrase.romanizationOrigin,
+    searchKey: searchKeyOf(phrase, readingLangOf(pair)),
   };
+  return row;
 }

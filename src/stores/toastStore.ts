@@ -5,6 +5,8 @@ export interface ToastContent {
   link?: { label: string; onPress(): void };
   /** Without it, the toast stays until it is no longer true. */
   shownMs?: number;
+  /** The path of a screen that is about to open, and should keep it. */
+  nextScreen?: string;
 }
 
 export type ToastStore = ReturnType<typeof createToastStore>;

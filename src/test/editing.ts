@@ -42,6 +42,8 @@ export async function openEditor(
   const store = createEditorStore({
     pair: collection,
     saved,
+    kept: book.store.drafts.get(id ?? null),
+    keep: draft => book.store.drafts.keep(id ?? null, draft),
     translator,
     transliterator: { transliterate: heldCall(readings) },
     remove: () => book.store.remove(id),

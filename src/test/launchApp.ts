@@ -1,3 +1,5 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
 import {
   act,
   fireEvent,
@@ -10,9 +12,10 @@ import { AppState } from 'react-native';
 
 import { device } from '@/startup/device';
 
-import { scratchPaths, select } from './databaseFile';
+import { failStatement, scratchPaths, select } from './databaseFile';
 import { createSqliteDevice } from './nodeSqlite';
 import { seed } from './seed';
+import { createFilePickerStandIn } from './standIns/filePicker';
 import { createNarratorStandIn } from './standIns/narrator';
 import { createTranslatorStandIn } from './standIns/translator';
 import { createTransliteratorStandIn } from './standIns/transliterator';
@@ -38,16 +41,20 @@ export async function launchApp({
   locale = 'en-US',
   url = '/',
   beforeLaunch = () => {},
+  spoil,
 } = {}) {
-  const sqlite = createSqliteDevice(newPath());
+  const path = newPath();
+  const sqlite = createSqliteDevice(path);
   const storage = await seed(sqlite, collections);
   beforeLaunch(sqlite);
   await storage.close();
+  if (spoil) writeFileSync(path, spoil(readFileSync(path)));
 
   const standIns = {
     translator: createTranslatorStandIn(pairs, answers),
     transliterator: createTransliteratorStandIn(),
     narrator: createNarratorStandIn(voices),
+    filePicker: createFilePickerStandIn(),
   };
   Object.assign(device, sqlite, standIns);
   getLocales.mockReturnValue([{ languageTag: locale }]);
@@ -66,12 +73,16 @@ export async function launchApp({
   return {
     ...standIns,
     sqlite,
+    close: () => screen.unmount(),
     stored: sql => select(sqlite.file(), sql),
     moveAppTo: state =>
       act(async () => appStateListeners.forEach(listener => listener(state))),
+    /** As after a kill: nothing that the app does from now on is stored. */
     async relaunch() {
+      failStatement(sqlite, 0, { matching: /BEGIN/, inARow: Infinity });
       await screen.unmount();
       await wait();
+      sqlite.beforeStatement = () => {};
       await start();
     },
   };

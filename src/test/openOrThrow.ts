@@ -1,8 +1,5 @@
-import {
-  openStorage,
-  type Storage,
-  type StorageDevice,
-} from '@/db/openStorage';
+import type { StorageDevice } from '@/db/Connection';
+import { openStorage, type Storage } from '@/db/openStorage';
 
 export async function openOrThrow(device: StorageDevice): Promise<Storage> {
   const storage = await openStorage(device);

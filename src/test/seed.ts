@@ -1,4 +1,4 @@
-import type { StorageDevice } from '@/db/openStorage';
+import type { StorageDevice } from '@/db/Connection';
 import type { LangCode } from '@/phrasebook/languages';
 import type { PhraseContent } from '@/phrasebook/model';
 

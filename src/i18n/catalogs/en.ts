@@ -52,11 +52,19 @@ export const en = {
     openInOtherTab:
       'It may be open in another tab. Close that tab, then retry. Nothing was changed.',
     openUnreadable:
-      "Its file can't be read and may be damaged. Nothing was changed.",
+      'Its file is damaged, and no phrase in it can be read. The file is kept, whichever you choose.',
     openNewer:
       'It was saved by a newer version of this app. Update the app to open it. Nothing was changed.',
     openUnwritable:
       'The device may be out of space. Free some, then retry. Nothing was lost.',
+    startAfresh: 'Start afresh',
+    repairInstead: 'No update? Repair the file',
+    recoveredAll:
+      'Your phrasebook was damaged. Recovered {phrases}, and none is missing.',
+    recoveredSome:
+      'Your phrasebook was damaged. Recovered {phrases}, but some may be missing.',
+    noRoomToRepair:
+      'Nothing can be saved until you free some space and restart the app.',
     readFailed: "Couldn't load your phrases",
     nothingChanged: 'Nothing was changed.',
     screenFailed: 'Something went wrong',
@@ -163,6 +171,26 @@ export const en = {
       "To add a voice, install it in this device's speech settings, then restart the browser.",
     openSystemSettings: 'Open system settings',
 
+    // Backups
+    backup: 'Backup',
+    saveBackup: 'Save a backup',
+    restoreBackup: 'Restore a backup',
+    restoreBackupDetail: 'Adds what is missing, and deletes nothing',
+    backupSaved: 'Saved a backup of {phrases}',
+    backupRestored: 'Added {phrases} from the backup',
+    backupTooLarge: 'The file is too large. A backup holds up to {limit} MB.',
+    backupForeign: "This file isn't a phrasebook backup.",
+    backupNotUtf8:
+      "This file isn't a backup in UTF-8 text. If you edited it, save it again as UTF-8.",
+    backupIncomplete: 'This backup is cut short or damaged.',
+    backupNewer:
+      'This backup is from a newer version. Update the app to restore it.',
+    backupBadCollection:
+      'Collection {collection} in this backup has no usable languages or phrases.',
+    backupBadPhrase:
+      'Phrase {phrase} of collection {collection} in this backup is empty or too long.',
+    backupUnreadable: "Couldn't read this file. Try again",
+
     // About
     about: 'About',
     version: 'Version {version}',
@@ -171,7 +199,7 @@ export const en = {
       'Your phrases are stored on this device. Lists, search, editing and readings need no connection. Only downloading a language pack or a voice does.',
     aboutPrivacyTitle: 'Privacy',
     aboutPrivacy:
-      "There is no account, and the app collects and sends no data. Your phone's own backup, if it is on, includes your phrases: nothing else keeps a copy. On iPhone, Apple may record which languages an app translates, but not the text.",
+      "There is no account, and the app collects and sends no data. Your phone's own backup, if it is on, includes your phrases. The only other copies are backups that you save yourself, which anyone who has the file can read. On iPhone, Apple may record which languages an app translates, but not the text.",
     aboutTranslationTitle: 'Translation',
     aboutTranslation:
       "Suggestions come from your device's own translation. They depend on the device, its system, the language pair and the downloaded packs, and they can be wrong.",

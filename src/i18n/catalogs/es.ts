@@ -59,11 +59,19 @@ export const es: Catalog<'one' | 'many'> = {
     openInOtherTab:
       'Puede que esté abierto en otra pestaña. Ciérrala e inténtalo de nuevo. No se modificó nada.',
     openUnreadable:
-      'El archivo no se puede leer y podría estar dañado. No se modificó nada.',
+      'El archivo está dañado y no se puede leer ninguna frase. Elijas lo que elijas, el archivo se conserva.',
     openNewer:
       'Se guardó con una versión más reciente de esta app. Actualízala para abrirlo. No se modificó nada.',
     openUnwritable:
       'Puede que el dispositivo esté lleno. Libera espacio e inténtalo de nuevo. No se perdió nada.',
+    startAfresh: 'Empezar de cero',
+    repairInstead: '¿No hay actualización? Repara el archivo',
+    recoveredAll:
+      'Tu libro de frases estaba dañado. Se recuperó todo: {phrases}.',
+    recoveredSome:
+      'Tu libro de frases estaba dañado. Ahora tiene {phrases}, pero puede que falte alguna.',
+    noRoomToRepair:
+      'No se podrá guardar nada hasta que liberes espacio y reinicies la app.',
     readFailed: 'No se pudieron cargar tus frases',
     nothingChanged: 'No se modificó nada.',
     screenFailed: 'Algo salió mal',
@@ -172,6 +180,25 @@ export const es: Catalog<'one' | 'many'> = {
     voicesStepsWeb:
       'Para añadir una voz, instálala en los ajustes de voz de este dispositivo y reinicia el navegador.',
     openSystemSettings: 'Abrir ajustes del sistema',
+    backup: 'Copia de seguridad',
+    saveBackup: 'Guardar una copia',
+    restoreBackup: 'Restaurar una copia',
+    restoreBackupDetail: 'Añade lo que falta y no elimina nada',
+    backupSaved: 'Se guardó una copia con {phrases}',
+    backupRestored: 'Se añadió de la copia: {phrases}',
+    backupTooLarge:
+      'El archivo es demasiado grande. Una copia admite hasta {limit} MB.',
+    backupForeign: 'Este archivo no es una copia del libro de frases.',
+    backupNotUtf8:
+      'Este archivo no es una copia en texto UTF-8. Si lo editaste, guárdalo de nuevo como UTF-8.',
+    backupIncomplete: 'Esta copia está incompleta o dañada.',
+    backupNewer:
+      'Esta copia es de una versión más reciente. Actualiza la app para restaurarla.',
+    backupBadCollection:
+      'La colección {collection} de esta copia no tiene idiomas o frases válidos.',
+    backupBadPhrase:
+      'La frase {phrase} de la colección {collection} de esta copia está vacía o es demasiado larga.',
+    backupUnreadable: 'No se pudo leer este archivo. Inténtalo de nuevo',
 
     // About
     about: 'Acerca de',
@@ -181,7 +208,7 @@ export const es: Catalog<'one' | 'many'> = {
       'Tus frases se guardan en este dispositivo. Las listas, la búsqueda, la edición y las transcripciones no necesitan conexión. Solo hace falta para descargar un paquete de idioma o una voz.',
     aboutPrivacyTitle: 'Privacidad',
     aboutPrivacy:
-      'No hay ninguna cuenta y la app no recopila ni envía datos. La copia de seguridad del teléfono, si está activada, incluye tus frases: no existe ninguna otra copia. En el iPhone, Apple puede registrar qué idiomas traduce una app, pero no el texto.',
+      'No hay ninguna cuenta y la app no recopila ni envía datos. La copia de seguridad del teléfono, si está activada, incluye tus frases. Las únicas otras copias son las que guardes tú, y cualquiera que tenga el archivo puede leerlas. En el iPhone, Apple puede registrar qué idiomas traduce una app, pero no el texto.',
     aboutTranslationTitle: 'Traducción',
     aboutTranslation:
       'Las sugerencias proceden del traductor del propio dispositivo. Dependen del dispositivo, de su sistema, del par de idiomas y de los paquetes descargados, y pueden contener errores.',

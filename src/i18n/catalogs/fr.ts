@@ -59,11 +59,19 @@ export const fr: Catalog<'one' | 'many'> = {
     openInOtherTab:
       'Il est peut-être ouvert dans un autre onglet. Fermez cet onglet, puis réessayez. Rien n’a été modifié.',
     openUnreadable:
-      'Son fichier est illisible et peut-être endommagé. Rien n’a été modifié.',
+      'Son fichier est endommagé et aucune phrase n’y est lisible. Quel que soit votre choix, le fichier est conservé.',
     openNewer:
       'Il a été enregistré par une version plus récente de l’application. Mettez-la à jour pour l’ouvrir. Rien n’a été modifié.',
     openUnwritable:
       'L’appareil manque peut-être d’espace. Libérez-en, puis réessayez. Rien n’a été perdu.',
+    startAfresh: 'Repartir de zéro',
+    repairInstead: 'Pas de mise à jour\u00a0? Réparer le fichier',
+    recoveredAll:
+      'Votre carnet de phrases était endommagé. Tout a été récupéré\u00a0: {phrases}.',
+    recoveredSome:
+      'Votre carnet de phrases était endommagé. Il contient maintenant {phrases}, mais il peut en manquer.',
+    noRoomToRepair:
+      'Rien ne pourra être enregistré avant de libérer de l’espace et de relancer l’application.',
     readFailed: 'Impossible de charger vos phrases',
     nothingChanged: 'Rien n’a été modifié.',
     screenFailed: 'Une erreur s’est produite',
@@ -174,6 +182,25 @@ export const fr: Catalog<'one' | 'many'> = {
     voicesStepsWeb:
       'Pour ajouter une voix, installez-la dans les paramètres de synthèse vocale de cet appareil, puis redémarrez le navigateur.',
     openSystemSettings: 'Ouvrir les paramètres système',
+    backup: 'Sauvegarde',
+    saveBackup: 'Enregistrer une sauvegarde',
+    restoreBackup: 'Restaurer une sauvegarde',
+    restoreBackupDetail: 'Ajoute ce qui manque, sans rien supprimer',
+    backupSaved: 'Sauvegarde enregistrée\u00a0: {phrases}',
+    backupRestored: 'Ajout depuis la sauvegarde\u00a0: {phrases}',
+    backupTooLarge:
+      'Le fichier est trop volumineux. Une sauvegarde est limitée à {limit}\u00a0Mo.',
+    backupForeign: 'Ce fichier n’est pas une sauvegarde du carnet de phrases.',
+    backupNotUtf8:
+      'Ce fichier n’est pas une sauvegarde en texte UTF-8. Si vous l’avez modifié, réenregistrez-le en UTF-8.',
+    backupIncomplete: 'Cette sauvegarde est incomplète ou endommagée.',
+    backupNewer:
+      'Cette sauvegarde provient d’une version plus récente. Mettez l’application à jour pour la restaurer.',
+    backupBadCollection:
+      'La collection {collection} de cette sauvegarde n’a pas de langues ou de phrases valides.',
+    backupBadPhrase:
+      'La phrase {phrase} de la collection {collection} de cette sauvegarde est vide ou trop longue.',
+    backupUnreadable: 'Impossible de lire ce fichier. Réessayez',
 
     // About
     about: 'À propos',
@@ -183,7 +210,7 @@ export const fr: Catalog<'one' | 'many'> = {
       'Vos phrases sont stockées sur cet appareil. Les listes, la recherche, la modification et les transcriptions fonctionnent sans connexion. Seul le téléchargement d’un pack de langue ou d’une voix en demande une.',
     aboutPrivacyTitle: 'Confidentialité',
     aboutPrivacy:
-      'Il n’y a pas de compte, et l’application ne collecte ni n’envoie aucune donnée. La sauvegarde de votre téléphone, si elle est activée, inclut vos phrases\u00a0: il n’en existe aucune autre copie. Sur iPhone, Apple peut enregistrer les langues qu’une application traduit, mais pas le texte.',
+      'Il n’y a pas de compte, et l’application ne collecte ni n’envoie aucune donnée. La sauvegarde de votre téléphone, si elle est activée, inclut vos phrases. Les seules autres copies sont les sauvegardes que vous enregistrez, lisibles par quiconque a le fichier. Sur iPhone, Apple peut enregistrer les langues qu’une application traduit, mais pas le texte.',
     aboutTranslationTitle: 'Traduction',
     aboutTranslation:
       'Les suggestions proviennent de la traduction intégrée à votre appareil. Elles dépendent de l’appareil, de son système, de la paire de langues et des packs téléchargés, et peuvent être erronées.',

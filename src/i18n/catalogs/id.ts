@@ -56,11 +56,19 @@ export const id: Catalog = {
     openInOtherTab:
       'Buku frasa mungkin terbuka di tab lain. Tutup tab itu, lalu coba lagi. Tidak ada yang diubah.',
     openUnreadable:
-      'Filenya tidak dapat dibaca dan mungkin rusak. Tidak ada yang diubah.',
+      'Filenya rusak dan tidak ada frasa yang dapat dibaca. Apa pun pilihan Anda, file itu tetap disimpan.',
     openNewer:
       'Buku frasa disimpan oleh versi aplikasi yang lebih baru. Perbarui aplikasi untuk membukanya. Tidak ada yang diubah.',
     openUnwritable:
       'Penyimpanan perangkat mungkin penuh. Kosongkan sebagian, lalu coba lagi. Tidak ada yang hilang.',
+    startAfresh: 'Mulai dari awal',
+    repairInstead: 'Tidak ada pembaruan? Perbaiki file',
+    recoveredAll:
+      'Buku frasa Anda sempat rusak. {phrases} dipulihkan, dan tidak ada yang hilang.',
+    recoveredSome:
+      'Buku frasa Anda sempat rusak. {phrases} dipulihkan, tetapi sebagian mungkin hilang.',
+    noRoomToRepair:
+      'Tidak ada yang dapat disimpan sampai Anda mengosongkan ruang dan memulai ulang aplikasi.',
     readFailed: 'Tidak dapat memuat frasa Anda',
     nothingChanged: 'Tidak ada yang diubah.',
     screenFailed: 'Terjadi kesalahan',
@@ -167,6 +175,24 @@ export const id: Catalog = {
     voicesStepsWeb:
       'Untuk menambahkan suara, instal suara itu di pengaturan ucapan perangkat ini, lalu mulai ulang browser.',
     openSystemSettings: 'Buka pengaturan sistem',
+    backup: 'Cadangan',
+    saveBackup: 'Simpan cadangan',
+    restoreBackup: 'Pulihkan cadangan',
+    restoreBackupDetail: 'Menambahkan yang belum ada, tanpa menghapus apa pun',
+    backupSaved: 'Cadangan berisi {phrases} disimpan',
+    backupRestored: '{phrases} ditambahkan dari cadangan',
+    backupTooLarge: 'File terlalu besar. Batas cadangan adalah {limit} MB.',
+    backupForeign: 'File ini bukan cadangan buku frasa.',
+    backupNotUtf8:
+      'File ini bukan cadangan berupa teks UTF-8. Jika pernah diedit, simpan lagi sebagai UTF-8.',
+    backupIncomplete: 'Cadangan ini terpotong atau rusak.',
+    backupNewer:
+      'Cadangan ini berasal dari versi yang lebih baru. Perbarui aplikasi untuk memulihkannya.',
+    backupBadCollection:
+      'Koleksi {collection} di cadangan ini tidak memiliki bahasa atau frasa yang valid.',
+    backupBadPhrase:
+      'Frasa {phrase} dalam koleksi {collection} di cadangan ini kosong atau terlalu panjang.',
+    backupUnreadable: 'Tidak dapat membaca file ini. Coba lagi',
 
     // About
     about: 'Tentang',
@@ -176,7 +202,7 @@ export const id: Catalog = {
       'Frasa Anda disimpan di perangkat ini. Daftar, pencarian, pengeditan, dan cara baca tidak memerlukan koneksi. Koneksi hanya diperlukan untuk mengunduh paket bahasa atau suara.',
     aboutPrivacyTitle: 'Privasi',
     aboutPrivacy:
-      'Tidak ada akun, dan aplikasi ini tidak mengumpulkan atau mengirim data apa pun. Cadangan bawaan ponsel, jika aktif, menyertakan frasa Anda; tidak ada salinan lain. Di iPhone, Apple mungkin mencatat bahasa yang diterjemahkan aplikasi, tetapi tidak mencatat teksnya.',
+      'Tidak ada akun, dan aplikasi ini tidak mengumpulkan atau mengirim data apa pun. Cadangan bawaan ponsel, jika aktif, menyertakan frasa Anda. Salinan lain hanyalah cadangan yang Anda simpan sendiri, yang dapat dibaca siapa pun yang memiliki filenya. Di iPhone, Apple mungkin mencatat bahasa yang diterjemahkan aplikasi, tetapi tidak mencatat teksnya.',
     aboutTranslationTitle: 'Terjemahan',
     aboutTranslation:
       'Saran berasal dari penerjemah bawaan perangkat Anda. Hasilnya bergantung pada perangkat, sistemnya, pasangan bahasa, dan paket yang diunduh, serta bisa saja keliru.',

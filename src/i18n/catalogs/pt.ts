@@ -60,11 +60,19 @@ export const pt: Catalog<'one' | 'many'> = {
     openInOtherTab:
       'Ele pode estar aberto em outra aba. Feche essa aba e tente novamente. Nada foi alterado.',
     openUnreadable:
-      'O arquivo não pode ser lido e talvez esteja danificado. Nada foi alterado.',
+      'O arquivo está danificado e nenhuma frase pode ser lida. Seja qual for a sua escolha, o arquivo será mantido.',
     openNewer:
       'Ele foi salvo por uma versão mais recente deste app. Atualize o app para abri-lo. Nada foi alterado.',
     openUnwritable:
       'O dispositivo pode estar cheio. Libere espaço e tente novamente. Nada foi perdido.',
+    startAfresh: 'Começar do zero',
+    repairInstead: 'Não há atualização? Repare o arquivo',
+    recoveredAll:
+      'Seu livro de frases estava danificado. Tudo foi recuperado: {phrases}.',
+    recoveredSome:
+      'Seu livro de frases estava danificado. Agora ele tem {phrases}, mas pode faltar alguma.',
+    noRoomToRepair:
+      'Nada poderá ser salvo até você liberar espaço e reiniciar o app.',
     readFailed: 'Não foi possível carregar suas frases',
     nothingChanged: 'Nada foi alterado.',
     screenFailed: 'Algo deu errado',
@@ -172,6 +180,25 @@ export const pt: Catalog<'one' | 'many'> = {
     voicesStepsWeb:
       'Para adicionar uma voz, instale-a nas configurações de fala deste dispositivo e reinicie o navegador.',
     openSystemSettings: 'Abrir configurações do sistema',
+    backup: 'Cópia de segurança',
+    saveBackup: 'Salvar um backup',
+    restoreBackup: 'Restaurar um backup',
+    restoreBackupDetail: 'Adiciona o que falta e não exclui nada',
+    backupSaved: 'Backup salvo com {phrases}',
+    backupRestored: 'Adicionado do backup: {phrases}',
+    backupTooLarge:
+      'O arquivo é grande demais. Um backup pode ter até {limit} MB.',
+    backupForeign: 'Este arquivo não é um backup do livro de frases.',
+    backupNotUtf8:
+      'Este arquivo não é um backup em texto UTF-8. Se você o editou, salve-o de novo como UTF-8.',
+    backupIncomplete: 'Este backup está incompleto ou danificado.',
+    backupNewer:
+      'Este backup é de uma versão mais recente. Atualize o app para restaurá-lo.',
+    backupBadCollection:
+      'A coleção {collection} deste backup não tem idiomas ou frases válidos.',
+    backupBadPhrase:
+      'A frase {phrase} da coleção {collection} deste backup está vazia ou é longa demais.',
+    backupUnreadable: 'Não foi possível ler este arquivo. Tente novamente',
 
     // About
     about: 'Sobre',
@@ -181,7 +208,7 @@ export const pt: Catalog<'one' | 'many'> = {
       'Suas frases ficam armazenadas neste dispositivo. As listas, a busca, a edição e as transcrições não precisam de conexão. Ela só é necessária para baixar um pacote de idioma ou uma voz.',
     aboutPrivacyTitle: 'Privacidade',
     aboutPrivacy:
-      'Não há conta, e o app não coleta nem envia dados. O backup do próprio celular, se estiver ativado, inclui suas frases: não existe nenhuma outra cópia. No iPhone, a Apple pode registrar quais idiomas um app traduz, mas não o texto.',
+      'Não há conta, e o app não coleta nem envia dados. O backup do próprio celular, se estiver ativado, inclui suas frases. As únicas outras cópias são os backups que você salvar, e qualquer pessoa com o arquivo pode lê-los. No iPhone, a Apple pode registrar quais idiomas um app traduz, mas não o texto.',
     aboutTranslationTitle: 'Tradução',
     aboutTranslation:
       'As sugestões vêm do tradutor do próprio dispositivo. Elas dependem do dispositivo, do sistema, do par de idiomas e dos pacotes baixados, e podem conter erros.',

@@ -52,10 +52,16 @@ export const zhHans: Catalog = {
     openUnreachable: '此设备的存储没有响应。未做任何更改。',
     openInOtherTab:
       '它可能已在另一个标签页中打开。请关闭该标签页后重试。未做任何更改。',
-    openUnreadable: '文件无法读取，可能已损坏。未做任何更改。',
+    openUnreadable:
+      '文件已损坏，其中的短语都无法读取。无论如何选择，该文件都会保留。',
     openNewer: '它由此应用的较新版本保存。请更新应用后再打开。未做任何更改。',
     openUnwritable:
       '设备的存储空间可能不足。请释放一些空间后重试。未丢失任何内容。',
+    startAfresh: '重新开始',
+    repairInstead: '没有更新？修复文件',
+    recoveredAll: '你的短语手册曾损坏。已找回 {phrases}，没有丢失。',
+    recoveredSome: '你的短语手册曾损坏。已找回 {phrases}，但可能有部分丢失。',
+    noRoomToRepair: '请释放一些空间并重新启动应用，在此之前无法保存。',
     readFailed: '无法加载你的短语',
     nothingChanged: '未做任何更改。',
     screenFailed: '出了点问题',
@@ -156,6 +162,22 @@ export const zhHans: Catalog = {
     voicesStepsWeb:
       '要添加语音，请在此设备的语音设置中安装，然后重新启动浏览器。',
     openSystemSettings: '打开系统设置',
+    backup: '备份',
+    saveBackup: '保存备份',
+    restoreBackup: '从备份恢复',
+    restoreBackupDetail: '只添加缺少的内容，不会删除任何内容',
+    backupSaved: '已备份 {phrases}',
+    backupRestored: '已从备份添加 {phrases}',
+    backupTooLarge: '文件过大，备份最大为 {limit} MB。',
+    backupForeign: '此文件不是本应用的备份。',
+    backupNotUtf8:
+      '此文件不是 UTF-8 编码的备份。如果编辑过，请以 UTF-8 重新保存。',
+    backupIncomplete: '此备份不完整或已损坏。',
+    backupNewer: '此备份来自较新的版本，请更新应用后再恢复。',
+    backupBadCollection: '此备份中第 {collection} 个短语集的语言或内容无效。',
+    backupBadPhrase:
+      '此备份中第 {collection} 个短语集的第 {phrase} 条为空或过长。',
+    backupUnreadable: '无法读取此文件，请重试',
 
     // About
     about: '关于',
@@ -165,7 +187,7 @@ export const zhHans: Catalog = {
       '你的短语保存在此设备上。列表、搜索、编辑和读音均无需联网，只有下载语言包或语音时才需要。',
     aboutPrivacyTitle: '隐私',
     aboutPrivacy:
-      '无需账户，此应用不会收集或发送任何数据。如果手机开启了系统备份，备份中会包含你的短语；除此之外没有其他副本。在 iPhone 上，Apple 可能会记录应用翻译了哪些语言，但不会记录文本。',
+      '无需账户，此应用不会收集或发送任何数据。如果手机开启了系统备份，备份中会包含你的短语。除此之外，只有你自己保存的备份文件，任何拿到该文件的人都能读取。在 iPhone 上，Apple 可能会记录应用翻译了哪些语言，但不会记录文本。',
     aboutTranslationTitle: '翻译',
     aboutTranslation:
       '建议来自设备自带的翻译功能，取决于设备、系统、语言对和已下载的语言包，可能有误。',

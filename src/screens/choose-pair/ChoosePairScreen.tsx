@@ -9,6 +9,7 @@ import { useMessages } from '@/i18n/useMessages';
 import { palette } from '@/theme/palette';
 
 import { LanguageSelect } from './LanguageSelect';
+import { RestoreButton } from './RestoreButton';
 import { useChoosePair } from './useChoosePair';
 
 export default function ChoosePairScreen() {
@@ -46,6 +47,7 @@ export default function ChoosePairScreen() {
           disabled={!form.canContinue}
           onPress={form.openPair}
         />
+        {!!firstRun && <RestoreButton />}
       </ScrollingBody>
     </Page>
   );

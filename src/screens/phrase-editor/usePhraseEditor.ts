@@ -21,12 +21,15 @@ export interface EditorSubject {
 export function usePhraseEditor({ store, collection, saved }: EditorSubject) {
   const { translator, transliterator } = useApp();
   const router = useRouter();
+  const phraseId = saved?.id ?? null;
   const [editor] = useState(() =>
     createEditorStore({
       pair: collection,
       saved,
+      kept: store.drafts.get(phraseId),
       translator,
       transliterator,
+      keep: draft => store.drafts.keep(phraseId, draft),
       save: content =>
         saved ? store.update(saved.id, content) : store.add(content),
       remove: async () => saved && store.remove(saved.id),
@@ -38,6 +41,8 @@ export function usePhraseEditor({ store, collection, saved }: EditorSubject) {
     return editor.stop;
   }, [editor]);
   useAppStateChange('active', editor.checkPacks);
+  // Android stops timers in the background.
+  useAppStateChange('background', editor.keepNow);
 
   const isClosed = useStore(editor, ({ step }) => step.name === 'closed');
   useEffect(() => {

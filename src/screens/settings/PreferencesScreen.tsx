@@ -9,6 +9,7 @@ import { useMessages } from '@/i18n/useMessages';
 import { paths } from '@/navigation/paths';
 import { openAppSettings } from '@/navigation/settingsLinks';
 
+import { BackupSection } from './BackupSection';
 import { SettingsLine } from './SettingsLine';
 import { SettingsSection } from './SettingsSection';
 import { SpeechRate } from './SpeechRate';
@@ -27,6 +28,7 @@ export default function PreferencesScreen() {
             onPress={() => router.navigate(paths.voices)}
           />
         </SettingsSection>
+        <BackupSection />
         <SettingsSection caption={t('general')}>
           <SettingsLine
             icon={Languages}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Tappable } from '@/components/ui/Tappable';
 import { useChevrons } from '@/components/ui/useChevrons';
@@ -8,18 +8,22 @@ import { glyph, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 interface SettingsLineProps {
+  testID?: string;
   icon: LucideIcon;
   iconColor?: string;
   title: string;
   details?: string[];
+  busy?: boolean;
   onPress?: () => void;
 }
 
 export function SettingsLine({
+  testID,
   icon: Icon,
   iconColor = palette.ink,
   title,
   details = [],
+  busy = false,
   onPress,
 }: SettingsLineProps) {
   const { Onward } = useChevrons();
@@ -37,9 +41,19 @@ export function SettingsLine({
     </>
   );
   return onPress ? (
-    <Tappable style={styles.line} onPress={onPress}>
+    <Tappable
+      testID={testID}
+      aria-busy={busy}
+      disabled={busy}
+      style={styles.line}
+      onPress={onPress}
+    >
       {content}
-      <Onward size={glyph.row} color={palette.quietInk} />
+      {busy ? (
+        <ActivityIndicator aria-hidden size={glyph.row} color={palette.blue} />
+      ) : (
+        <Onward size={glyph.row} color={palette.quietInk} />
+      )}
     </Tappable>
   ) : (
     <View accessible style={styles.line}>

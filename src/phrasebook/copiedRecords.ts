@@ -1,0 +1,59 @@
+import { isLangCode, type LanguagePair } from './languages';
+import type { CopiedCollection, PhraseContent, Provenance } from './model';
+import { cleanText } from './phraseText';
+
+/** Values from outside the app's care: a backup, a draft or a damaged file. */
+export type Unchecked = Partial<Record<string, unknown>>;
+
+// Ids go into links, where `new` is taken.
+const USABLE_ID = /^[\w-]{4,64}$/;
+const ISO_TIME = /^\d{4}-\d\d-\d\dT[\d:.]{8,12}Z$/;
+
+const matching = (pattern: RegExp, value: unknown) =>
+  typeof value === 'string' && pattern.test(value) ? value : undefined;
+
+const textFrom = (value: unknown) =>
+  typeof value === 'string' ? cleanText(value) : '';
+
+export function fieldsOf(value: unknown): Unchecked {
+  return typeof value === 'object' && value !== null ? value : {};
+}
+
+export function provenanceFrom(record: Unchecked): Provenance {
+  return {
+    id: matching(USABLE_ID, record.id),
+    createdAt: matching(ISO_TIME, record.createdAt),
+    updatedAt: matching(ISO_TIME, record.updatedAt),
+  };
+}
+
+export function pairFrom(record: Unchecked): LanguagePair | null {
+  const [firstLang, secondLang] = [record.firstLang, record.secondLang].map(
+    textFrom,
+  ) as [string, string];
+  return isLangCode(firstLang) &&
+    isLangCode(secondLang) &&
+    firstLang !== secondLang
+    ? { firstLang, secondLang }
+    : null;
+}
+
+/** Text of unknown origin counts as the user's own. Lengths are left to the caller. */
+export function contentFrom(record: Unchecked): PhraseContent {
+  const { translationOrigin: origin, romanizationOrigin } = record;
+  const romanization = textFrom(record.romanization) || null;
+  const readingOrigin =
+    romanizationOrigin === 'suggested' ? romanizationOrigin : 'edited';
+  return {
+    sourceText: textFrom(record.sourceText),
+    translation: textFrom(record.translation),
+    romanization,
+    translationOrigin:
+      origin === 'machine' || origin === 'edited' ? origin : 'manual',
+    romanizationOrigin: romanization === null ? 'none' : readingOrigin,
+  };
+}
+
+export function countPhrases(collections: CopiedCollection[]): number {
+  return collections.reduce((sum, { phrases }) => sum + phrases.length, 0);
+}

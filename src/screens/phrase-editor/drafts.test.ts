@@ -1,0 +1,148 @@
+import {
+  failStatement,
+  slowStatements,
+  statementsOf,
+} from '@/test/databaseFile';
+import {
+  alerts,
+  editPhrase,
+  field,
+  launchApp,
+  listed,
+  screenReaderAction,
+  button,
+  tap,
+  type,
+  wait,
+} from '@/test/launchApp';
+import { CHINA } from '@/test/samples';
+
+const SOURCE = /^Phrase · /;
+const TRANSLATION = /^Translation · /;
+const READING = /^Reading · /;
+const DRAFTS = 'SELECT * FROM drafts';
+
+async function typeNewPhrase() {
+  const app = await launchApp({
+    collections: [CHINA],
+    pairs: { 'en>zh-Hans': 'installed' },
+    answers: { Left: '左' },
+  });
+  await tap('Add phrase');
+  await type(SOURCE, 'Left');
+  await wait(1000);
+  return app;
+}
+
+async function typeInSavedPhrase() {
+  const app = await launchApp({ collections: [CHINA] });
+  await editPhrase('Hello');
+  await type(SOURCE, 'Hello there ');
+  await wait(1000);
+  expect(app.stored(DRAFTS)).toHaveLength(1);
+  return app;
+}
+
+test('a draft returns after a kill, with its origins and notices', async () => {
+  const app = await typeNewPhrase();
+  await type(READING, 'dzwo');
+  await type(SOURCE, 'Not left');
+  await wait(1000);
+  const notices = alerts();
+  expect(notices).toContain('The phrase changed. Check the translation');
+
+  await app.relaunch();
+  await tap('Add phrase');
+  expect(alerts()).toEqual(notices);
+  await tap('Save');
+  await tap('Save');
+  expect(app.stored('SELECT * FROM phrases').at(-1)).toMatchObject({
+    source_text: 'Not left',
+    translation_origin: 'machine',
+    romanization: 'dzwo',
+    romanization_origin: 'edited',
+  });
+  expect(app.stored(DRAFTS)).toEqual([]);
+});
+
+test('it returns only to its own editor', async () => {
+  const app = await typeInSavedPhrase();
+  await app.relaunch();
+  await tap('Add phrase');
+  expect(field(SOURCE)).toHaveDisplayValue('');
+  await tap('Cancel');
+  await editPhrase('Hello');
+  expect(field(SOURCE)).toHaveDisplayValue('Hello there ');
+});
+
+test('leaving the app keeps the last keystroke at once', async () => {
+  const app = await typeNewPhrase();
+  await type(TRANSLATION, '往左');
+  await app.moveAppTo('background');
+  await app.relaunch();
+  await tap('Add phrase');
+  expect(field(TRANSLATION)).toHaveDisplayValue('往左');
+});
+
+test.each([
+  ['Save', ['Save']],
+  ['Discard', ['Cancel', 'Discard']],
+  ['deleting its phrase', ['Delete phrase', 'Delete']],
+])('%s removes it', async (_, buttons) => {
+  const app = await typeInSavedPhrase();
+  await type(SOURCE, 'Hello again');
+  for (const name of buttons) await tap(name);
+  await wait(1000);
+  expect(app.stored(DRAFTS)).toEqual([]);
+});
+
+test('undoing the change removes it', async () => {
+  const app = await typeInSavedPhrase();
+  await type(SOURCE, 'Hello');
+  await tap('Cancel');
+  expect(app.stored(DRAFTS)).toEqual([]);
+});
+
+test('deleting its collection removes it', async () => {
+  const app = await typeNewPhrase();
+  await app.relaunch();
+  await tap('Back');
+  await screenReaderAction(button(/Chinese/), 'delete');
+  await tap('Delete');
+  expect(app.stored(DRAFTS)).toEqual([]);
+});
+
+test('no keystroke waits for a write, and a slow disk gathers no pile of them', async () => {
+  const app = await typeNewPhrase();
+  expect(await statementsOf(app.sqlite, () => type(READING, 'z'))).toEqual([]);
+  slowStatements(app.sqlite, 2000);
+  for (const text of ['zu', 'zuo', 'zuo3', 'zuǒ!']) {
+    await type(READING, text);
+    await wait(300);
+  }
+  await tap('Save');
+  await wait(4000);
+  expect(listed()).toContain('Left');
+  await wait(4000);
+  expect(app.stored(DRAFTS)).toEqual([]);
+});
+
+test('a failure to keep it shows nothing and blocks no Save', async () => {
+  const app = await typeNewPhrase();
+  failStatement(app.sqlite, 0, { matching: /INTO drafts/, inARow: Infinity });
+  await type(READING, 'dzwo');
+  await wait(1000);
+  expect(alerts()).toEqual([]);
+  await tap('Save');
+  expect(listed()).toContain('Left');
+});
+
+test('a damaged draft opens a fresh editor', async () => {
+  const app = await typeNewPhrase();
+  app.sqlite
+    .file()
+    .exec(`UPDATE drafts SET content = replace(content, 'typed', 'tyqed')`);
+  await app.relaunch();
+  await tap('Add phrase');
+  expect(field(SOURCE)).toHaveDisplayValue('');
+});

@@ -1,0 +1,19 @@
+import { useStore } from 'zustand';
+
+import { Toast } from '@/components/ui/Toast';
+import { useApp } from '@/hooks/useApp';
+import { useMessages } from '@/i18n/useMessages';
+
+export function RepairToast() {
+  const { t, counted } = useMessages();
+  const { repair } = useApp();
+  const report = useStore(repair, state => state.report);
+  if (!report) return null;
+
+  const phrases = counted('phraseCount', report.phraseCount);
+  const lines = [
+    t(report.isWhole ? 'recoveredAll' : 'recoveredSome', { phrases }),
+    ...(report.isReadOnly ? [t('noRoomToRepair')] : []),
+  ];
+  return <Toast text={lines.join('\n')} onClose={repair.close} />;
+}
