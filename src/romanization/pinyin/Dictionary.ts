@@ -1,4 +1,5 @@
-import { IDEOGRAPH } from './hanText';
+import { HAN } from '@/phrasebook/han';
+
 import {
   HIGHEST_RARITY,
   MARK,
@@ -93,7 +94,7 @@ export class Dictionary {
 
   private unpackCharacter(written: string): Character {
     // Half a surrogate pair would otherwise be found inside other characters.
-    const isHan = IDEOGRAPH.test(written);
+    const isHan = HAN.test(written);
     const text = isHan ? this.sharedForm(written) : written;
     const line = isHan ? this.lineOf(text) : '';
     const end = endOfField(line, 0);

@@ -1,6 +1,4 @@
-// 〇 and the blocks of ideographs. Ranges compile much faster than \p{…} does.
-export const IDEOGRAPH =
-  /[〇\u3400-\u4dbf\u4e00-\u9fff\uf900-\ufad9\u{20000}-\u{3ffff}]/u;
+import { HAN } from '@/phrasebook/han';
 
 // Second codes for ordinary characters: Kangxi radicals, which come from PDFs,
 // and compatibility ideographs.
@@ -16,7 +14,7 @@ const UNTIDY = new RegExp(
 const LOOKALIKES = new RegExp(LOOKALIKE, 'gu');
 // A selector after anything else belongs to an emoji, and stays.
 const HIDDEN_BESIDE_HAN = new RegExp(
-  `(?<=${IDEOGRAPH.source})(?:${ZERO_WIDTH}|${VARIATION_SELECTOR})+|${ZERO_WIDTH}+(?=${IDEOGRAPH.source})`,
+  `(?<=${HAN.source})(?:${ZERO_WIDTH}|${VARIATION_SELECTOR})+|${ZERO_WIDTH}+(?=${HAN.source})`,
   'gu',
 );
 

@@ -1,7 +1,8 @@
+import { HAN } from '@/phrasebook/han';
 import type { ChineseLang } from '@/phrasebook/languages';
 
 import { Dictionary } from './Dictionary';
-import { IDEOGRAPH, tidyHan } from './hanText';
+import { tidyHan } from './hanText';
 import { layOut } from './layOut';
 import { loadDictionary } from './loadDictionary';
 import { readInContext } from './readInContext';
@@ -15,7 +16,7 @@ let dictionary: Dictionary | undefined;
  */
 export function toPinyin(text: string, lang: ChineseLang): string {
   const written = tidyHan(text);
-  if (!IDEOGRAPH.test(written)) return text;
+  if (!HAN.test(written)) return text;
   dictionary ??= new Dictionary(loadDictionary());
   return layOut(readInContext(segment(written, dictionary), written, lang));
 }
