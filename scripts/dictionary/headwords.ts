@@ -1,51 +1,63 @@
 import type { DictEntry } from './cedict';
-import { NOT_WORDS, WORD_READINGS } from './corrections';
-import { byLikelihood, isRare, isVerb } from './senses';
+import type { Characters } from './characters';
+import type { Lexicon } from './Lexicon';
+import { byLikelihood } from './senses';
+import { applyStatements, readLines, readStatements } from './vocabulary';
 
-export interface Headword {
-  pinyin: string[];
-  isRare: boolean;
-  isVerb: boolean;
-  isNoun: boolean;
-}
+const VOCABULARY = [
+  'characters',
+  'functionWords',
+  'everyday',
+  'menus',
+  'names',
+  'places',
+  'prose',
+  'firstTone',
+];
 
-function describe(entry: DictEntry): Headword {
-  const { pinyin, isCounted, isName } = entry;
-  const verb = isVerb(entry);
-  return {
-    pinyin,
-    isRare: isRare(entry),
-    isVerb: verb,
-    isNoun: !verb && (isCounted || (isName && pinyin.length > 1)),
-  };
-}
-
-/** One reading for each headword of either script, in the shared spelling. */
-export function chooseHeadwords(
+/** The entries of either script by simplified spelling, the likeliest first. */
+export function groupEntries(
   entries: DictEntry[],
-  sharedForms: Map<string, string>,
-): Map<string, Headword> {
-  const headwords = new Map<string, Headword>();
-  for (const [word, pinyin] of WORD_READINGS) {
-    headwords.set(word, {
-      pinyin,
-      isRare: false,
-      isVerb: false,
-      isNoun: false,
-    });
-  }
-
-  // The likeliest entry comes last, and so replaces the others.
-  for (const entry of [...entries].sort(byLikelihood).reverse()) {
-    if (NOT_WORDS.has(entry.simplified)) continue;
-    const pinyin = WORD_READINGS.get(entry.simplified) ?? entry.pinyin;
-    for (const spelling of [entry.simplified, entry.traditional]) {
-      const word = Array.from(
-        spelling,
-        character => sharedForms.get(character) ?? character,
-      ).join('');
-      headwords.set(word, describe({ ...entry, pinyin }));
+  simplifiedForms: Map<string, string>,
+): Map<string, DictEntry[]> {
+  const simplify = (text: string) =>
+    Array.from(text, each => simplifiedForms.get(each) ?? each).join('');
+  const groups = new Map<string, DictEntry[]>();
+  for (const entry of entries.toSorted(byLikelihood)) {
+    const { simplified, traditional } = entry;
+    for (const word of new Set([simplified, traditional].map(simplify))) {
+      groups.set(word, [...(groups.get(word) ?? []), entry]);
     }
   }
-  return headwords;
+  return groups;
+}
+
+/** Every headword as the mainland reads it, with our vocabulary applied. */
+export function chooseHeadwords(
+  entries: Map<string, DictEntry[]>,
+  { simplifiedForms, listed, commonest }: Characters,
+): Lexicon {
+  const lexicon: Lexicon = new Map();
+  const add = (word: string, pinyin: string[]) =>
+    lexicon.set(word, { pinyin, choices: [] });
+
+  for (const [word, [likeliest]] of entries) {
+    if (likeliest) add(word, likeliest.pinyin);
+  }
+  for (const line of readLines('notWords')) {
+    for (const word of line.split(' ')) lexicon.delete(word);
+  }
+  for (const [character, reading] of commonest) {
+    if (!simplifiedForms.has(character)) add(character, [reading]);
+  }
+  applyStatements(lexicon, VOCABULARY.flatMap(readStatements));
+
+  // A traditional form is a headword if it rules the usual reading out: 髮, 隻.
+  for (const [character, form] of simplifiedForms) {
+    const [usual = ''] = lexicon.get(form)?.pinyin ?? [];
+    if (!listed.get(character)?.includes(usual) && !lexicon.has(character)) {
+      add(character, [commonest.get(character) ?? usual]);
+    }
+  }
+  return lexicon;
 }

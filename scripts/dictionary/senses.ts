@@ -3,6 +3,8 @@ import type { DictEntry } from './cedict';
 const UNUSUAL_SENSE =
   /^(\((literary|archaic|old|classical|dialect|cantonese|onom|buddhism|tcm|[a-z ]*slang)|(\S+ )?variant of|see |used in|surname |abbr\. )|\((literary|archaic|old|dialect)\)$/i;
 const SMALL_PLACE = /county|district|township|village/i;
+const FOOD =
+  /\b(bean|beef|berry|bread|bun|cabbage|cake|chicken|dumpling|edible|fish|fruit|meat|mushroom|mutton|noodle|pork|rice|sauce|sausage|shrimp|soup|tofu|vegetable)s?\b/;
 
 function everydaySenses(entry: DictEntry): string[] {
   return entry.isName
@@ -25,6 +27,9 @@ export function isVerb(entry: DictEntry): boolean {
     /(^|; )(\([^)]*\) )*to /.test(sense),
   );
 }
+
+export const isFood = ({ senses: [first = ''], isName }: DictEntry) =>
+  !isName && FOOD.test(first);
 
 /** Orders the entries of one headword, the likeliest first. */
 export function byLikelihood(a: DictEntry, b: DictEntry): number {

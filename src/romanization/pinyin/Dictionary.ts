@@ -1,11 +1,14 @@
 import { HAN } from '@/phrasebook/han';
+import type { ChineseLang } from '@/phrasebook/languages';
 
 import {
   HIGHEST_RARITY,
   MARK,
   type PackedDictionary,
 } from './packedDictionary';
-import { ERHUA, type Word } from './Word';
+import { unpackWord } from './unpackWord';
+import type { Word } from './Word';
+import { CLASS_LETTERS } from './wordClasses';
 
 /** The start of one or more headwords. */
 export interface Prefix {
@@ -32,7 +35,10 @@ const LAST_ASCII = 0x7f;
 export class Dictionary {
   private readonly characters = new Map<number, Character>();
 
-  constructor(private readonly packed: PackedDictionary) {}
+  constructor(
+    private readonly packed: PackedDictionary,
+    private readonly lang: ChineseLang,
+  ) {}
 
   /** Takes a character of either script, or of any other kind. */
   character(codePoint: number): Character {
@@ -73,57 +79,58 @@ export class Dictionary {
     const isHeadword = codePointOf(details) <= LAST_ASCII;
     return {
       text,
-      word: isHeadword ? this.unpackWord(text, details) : undefined,
+      word: isHeadword ? this.unpackHeadword(text, details) : undefined,
       packed: packed.slice(start, end),
       depth,
       longer: undefined,
     };
   }
 
-  private unpackWord(text: string, details: string): Word {
-    const [marks = '', ...unusual] = details.split(MARK.part);
-    const reading = Array.from(
+  private unpackHeadword(text: string, details: string): Word {
+    const usual = Array.from(
       text,
-      (character, index) =>
-        unusual[index] || this.character(codePointOf(character)).word.reading,
-    ).reduce(
-      (line, syllable) => line + (syllable === ERHUA ? '' : ' ') + syllable,
+      character => this.character(codePointOf(character)).word.reading,
     );
-    return createWord(text, marks, reading);
+    return unpackWord(text, this.forLanguage(details), usual);
   }
 
   private unpackCharacter(written: string): Character {
     // Half a surrogate pair would otherwise be found inside other characters.
     const isHan = HAN.test(written);
-    const text = isHan ? this.sharedForm(written) : written;
+    const text = isHan ? this.simplifiedForm(written) : written;
     const line = isHan ? this.lineOf(text) : '';
-    const end = endOfField(line, 0);
-    const [marks = '', reading = ''] = line
-      .slice(text.length, end)
-      .split(MARK.part);
-    const word = line
-      ? createWord(text, marks, reading)
-      : createWord(
-          text,
-          String(HIGHEST_RARITY),
-          isHan ? this.otherReading(text) : '',
-        );
+    // A spelling can settle the reading, as 髮 does for 发, and then has its own.
+    const details = isHan
+      ? this.detailsOf(written) ||
+        this.detailsOf(text) ||
+        this.rareDetails(text)
+      : detailsOfOtherScript(text);
     return {
       text,
-      word,
-      packed: line.slice(end),
+      word: unpackWord(text, details, ['']),
+      packed: line.slice(endOfField(line, 0)),
       depth: 0,
       longer: undefined,
       codePoint: codePointOf(text),
     };
   }
 
-  private sharedForm(character: string): string {
-    const { sharedForms } = this.packed;
-    const at = sharedForms.indexOf(character + MARK.part);
+  private forLanguage(details: string): string {
+    const [mainland = '', taiwan = mainland] = details.split(MARK.taiwan);
+    return this.lang === 'zh-Hant' ? taiwan : mainland;
+  }
+
+  private simplifiedForm(character: string): string {
+    const { simplifiedForms } = this.packed;
+    const at = simplifiedForms.indexOf(character + MARK.part);
     if (at < 0) return character;
     const start = at + character.length + MARK.part.length;
-    return sharedForms.slice(start, endOfField(sharedForms, start));
+    return simplifiedForms.slice(start, start + character.length);
+  }
+
+  private detailsOf(character: string): string {
+    const line = this.lineOf(character);
+    return this.forLanguage(line.slice(character.length, endOfField(line, 0)));
   }
 
   private lineOf(character: string): string {
@@ -138,15 +145,24 @@ export class Dictionary {
     return line?.startsWith(character) ? line : '';
   }
 
-  private otherReading(character: string): string {
+  private rareDetails(character: string): string {
     const { otherCharacters } = this.packed;
+    const marks = HIGHEST_RARITY + CLASS_LETTERS.fragment;
     const at = otherCharacters.indexOf(character);
-    if (at < 0) return '';
-    return otherCharacters.slice(
+    if (at < 0) return marks;
+    const reading = otherCharacters.slice(
       otherCharacters.lastIndexOf(MARK.field, at) + 1,
       otherCharacters.lastIndexOf(MARK.part, at),
     );
+    return marks + MARK.part + reading;
   }
+}
+
+/** Latin letters are taken for a name or a thing. */
+function detailsOfOtherScript(character: string): string {
+  const { number, noun, edge } = CLASS_LETTERS;
+  if (/[\d０-９]/.test(character)) return HIGHEST_RARITY + number;
+  return HIGHEST_RARITY + (/[a-z]/i.test(character) ? noun : edge);
 }
 
 function indexNextCharacters({ packed, depth }: Prefix): Map<number, number> {
@@ -163,14 +179,4 @@ const codePointOf = (text: string, at = 0) => text.codePointAt(at) ?? 0;
 function endOfField(packed: string, from: number): number {
   const end = packed.indexOf(MARK.field, from);
   return end < 0 ? packed.length : end;
-}
-
-function createWord(text: string, marks: string, reading: string): Word {
-  return {
-    text,
-    reading,
-    rarity: parseInt(marks, 10) || 0,
-    isVerb: marks.includes(MARK.verb),
-    isNoun: marks.includes(MARK.noun),
-  };
 }

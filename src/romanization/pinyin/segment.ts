@@ -17,16 +17,6 @@ interface Split {
 const costOf = (word: Word, rest: Split | undefined) =>
   COST_OF_A_WORD + word.rarity + (rest?.cost ?? 0);
 
-function charactersOf(text: string, dictionary: Dictionary): Character[] {
-  const characters: Character[] = [];
-  for (let at = 0; at < text.length;) {
-    const character = dictionary.character(text.codePointAt(at) ?? 0);
-    characters.push(character);
-    at += character.text.length;
-  }
-  return characters;
-}
-
 function bestSplit(
   character: Character,
   next: Split | undefined,
@@ -53,10 +43,13 @@ function bestSplit(
  * takes the split with the fewest words, and then the one with the commonest.
  */
 export function segment(text: string, dictionary: Dictionary): Word[] {
-  let split = charactersOf(text, dictionary).reduceRight<Split | undefined>(
-    (next, character) => bestSplit(character, next, dictionary),
-    undefined,
-  );
+  let split: Split | undefined;
+  for (let at = text.length - 1; at >= 0; at--) {
+    // Step over the second half of a surrogate pair.
+    if ((text.codePointAt(at - 1) ?? 0) > 0xffff) at--;
+    const character = dictionary.character(text.codePointAt(at) ?? 0);
+    split = bestSplit(character, split, dictionary);
+  }
   const words: Word[] = [];
   for (; split; split = split.afterWord) words.push(split.word);
   return words;

@@ -5,10 +5,13 @@ import { Dictionary } from './Dictionary';
 import { tidyHan } from './hanText';
 import { layOut } from './layOut';
 import { loadDictionary } from './loadDictionary';
-import { readInContext } from './readInContext';
+import { createContextReader } from './readInContext';
+import { GRAMMAR } from './rules/grammar';
 import { segment } from './segment';
+import { changeTones } from './toneChanges';
 
-let dictionary: Dictionary | undefined;
+const readInContext = createContextReader(GRAMMAR);
+const dictionaries: Partial<Record<ChineseLang, Dictionary>> = {};
 
 /**
  * Loads the dictionary at the first text with Han characters. Throws if that
@@ -17,6 +20,9 @@ let dictionary: Dictionary | undefined;
 export function toPinyin(text: string, lang: ChineseLang): string {
   const written = tidyHan(text);
   if (!HAN.test(written)) return text;
-  dictionary ??= new Dictionary(loadDictionary());
-  return layOut(readInContext(segment(written, dictionary), written, lang));
+  const dictionary = (dictionaries[lang] ??= new Dictionary(
+    loadDictionary(),
+    lang,
+  ));
+  return layOut(changeTones(readInContext(segment(written, dictionary))));
 }

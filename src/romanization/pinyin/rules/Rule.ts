@@ -1,25 +1,12 @@
-import type { ChineseLang } from '@/phrasebook/languages';
-
-import type { Word } from '../Word';
-
 /**
- * Gives a character a reading when all of its conditions hold. Patterns are
- * regular expressions over simplified characters, and serve both scripts.
+ * Tells what part a word plays. The dictionary says how each word is read in
+ * that part, and a rule passes over words that have no such reading.
  */
 export interface Rule {
-  /** The character's syllable, and those after it in the word if they change. */
-  read: string;
-  /** The headwords it applies in, space-separated. Unset: the character alone. */
-  in?: string;
-  /** The text that leads up to the word. */
-  after?: string;
-  /** The text that follows the word. */
-  before?: string;
-  previous?: (word: Word) => boolean;
-  /** The character as it was written, where the scripts share an entry. */
-  spelled?: string;
-  lang?: ChineseLang;
+  role: string;
+  /** Patterns for the neighbouring words: see `wordPattern.ts`. */
+  precededBy?: string;
+  followedBy?: string;
+  /** A text, then a syllable that its reading lacks without this rule. */
+  example: string;
 }
-
-/** By character. The first rule that fits wins; with none, the dictionary does. */
-export type RuleTable = Record<string, Rule[]>;
