@@ -1,6 +1,4 @@
-module.exports = {
-  preset: 'jest-expo',
-  roots: ['<rootDir>/src', '<rootDir>/scripts'],
+const shared = {
   testMatch: ['**/*.test.ts?(x)'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -15,6 +13,20 @@ module.exports = {
   },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|nanoid))',
+  ],
+};
+
+const under = (...folders) => folders.map(folder => `<rootDir>/${folder}`);
+
+module.exports = {
+  projects: [
+    { ...shared, preset: 'jest-expo/ios', roots: under('src', 'scripts') },
+    // What is drawn runs a second time, as the other phone.
+    {
+      ...shared,
+      preset: 'jest-expo/android',
+      roots: under('src/screens', 'src/startup'),
+    },
   ],
   // The first test of a file pays for compiling every screen.
   testTimeout: 60_000,

@@ -1,3 +1,4 @@
+import { LANG_CODES } from '@/phrasebook/languages';
 import { CHINA, SPAIN } from '@/test/samples';
 
 import { launchWith } from './support/phrasebookFile';
@@ -49,3 +50,29 @@ for (const link of [
     await expect(page.getByTestId('collection-row')).toHaveCount(1);
   });
 }
+
+test('a finger on a card scrolls the list, however slow, slanting or short', async ({
+  page,
+}) => {
+  const collections = LANG_CODES.filter(lang => lang !== 'en').map(lang => ({
+    pair: ['en', lang],
+    phrases: [],
+  }));
+  await launchWith(page, ...collections);
+  await tap(button(page, 'Back'));
+  const card = page.getByTestId('collection-row').nth(7);
+  for (const [dx, dy, stepLength] of [
+    [0, -40, 10],
+    [0, -100, 2],
+    [-50, -100, 10],
+  ]) {
+    const before = await boxOf(card);
+    const held = await press(card, 'touch');
+    await held.moveBy(dx, dy, stepLength);
+    await page.waitForTimeout(200);
+    await held.release();
+    await page.waitForTimeout(500);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    expect((await boxOf(card)).y).toBeLessThan(before.y - 10);
+  }
+});

@@ -1,5 +1,6 @@
 import { numbered } from '@/test/samples';
 
+import { slowLaterPages } from './support/browserStandIns';
 import { launchWith, queryStored } from './support/phrasebookFile';
 import { dragOnto, lift, press } from './support/pointer';
 import {
@@ -15,7 +16,11 @@ import { expect, test } from './support/test';
 
 const row = (page, number) => rowOf(page, `Phrase ${number}`);
 
+const upTo = count => Array.from({ length: count }, (_, index) => index + 1);
+
 async function storedOrder(page) {
+  // A drop shows before it is stored.
+  await page.waitForTimeout(500);
   const rows = await queryStored(
     page,
     'SELECT source_text FROM phrases ORDER BY sort_index',
@@ -35,7 +40,7 @@ async function scrollTo(page, number) {
   await page.mouse.move(200, 400);
   await expect(async () => {
     const isDrawn = (await row(page, number).count()) > 0;
-    const distance = isDrawn ? (await boxOf(row(page, number))).y - 250 : 1500;
+    const distance = isDrawn ? (await boxOf(row(page, number))).y - 250 : 900;
     await page.mouse.wheel(0, distance);
     expect(Math.abs(distance)).toBeLessThan(5);
   }).toPass({ intervals: [150] });
@@ -99,6 +104,150 @@ for (const kind of ['mouse', 'touch']) {
     });
   });
 }
+
+test.describe('the row stays under the finger, and lands there', () => {
+  /** How far the row's handle is from the finger, over several frames. */
+  async function drift(target, held, grip = 0) {
+    const distances = [];
+    for (let look = 0; look < 12; look++) {
+      const { centreY } = await boxOf(target.getByTestId('drag-handle'));
+      distances.push(Math.abs(centreY + grip - held.position().y));
+      await target.page().waitForTimeout(100);
+    }
+    return Math.max(...distances);
+  }
+
+  const firstInView = async page => {
+    const texts = await sources(page).evaluateAll(all =>
+      all
+        .filter(text => text.getBoundingClientRect().top > 150)
+        .map(text => text.textContent),
+    );
+    return Number(texts[1]?.split(' ')[1] ?? 0);
+  };
+
+  for (const [edge, first, number] of [
+    ['lower', 1, 7],
+    ['upper', 4, 3],
+  ]) {
+    test(`held still at the ${edge} edge, it goes nowhere`, async ({
+      page,
+    }) => {
+      await launchWith(page, numbered(12));
+      await page.setViewportSize({ width: 390, height: 820 });
+      if (first > 1) await scrollTo(page, first);
+      const held = await lift(row(page, number), 'touch');
+      expect(held.position().y < 215 || held.position().y > 750).toBe(true);
+      const before = await boxOf(row(page, 5));
+      await page.waitForTimeout(1200);
+      expect(await boxOf(row(page, 5))).toEqual(before);
+      await held.release();
+      expect(await storedOrder(page)).toEqual(upTo(12));
+    });
+  }
+
+  test('taller than the list, it goes where the finger does', async ({
+    page,
+  }) => {
+    const collection = numbered(14);
+    collection.phrases[8][1] = 'Una frase muy larga '.repeat(20);
+    await page.setViewportSize({ width: 375, height: 667 });
+    await launchWith(page, collection);
+    await scrollTo(page, 9);
+    const handle = await boxOf(row(page, 9).getByTestId('drag-handle'));
+    expect(handle.height).toBeGreaterThan(550);
+    const at = { x: handle.centreX, y: 300 };
+    const held = await lift(row(page, 9), 'touch', at);
+    await held.moveBy(0, 190);
+    expect(await drift(row(page, 9), held, 300 - handle.centreY)).toBeLessThan(
+      2,
+    );
+    await held.release();
+    await expectShownInOrder(page, 11, 9);
+    expect((await storedOrder(page)).slice(7, 12)).toEqual([8, 10, 11, 9, 12]);
+  });
+
+  test('rows measured above it do not pull it away', async ({ page }) => {
+    // Latin letters in Chinese rows make every guessed height wrong.
+    const phrases = numbered(200).phrases;
+    await launchWith(page, { pair: ['en', 'zh-Hans'], phrases });
+    await addPhrase(page, 'Phrase 201', '新的');
+    await expect(row(page, 201)).toBeInViewport({ ratio: 1 });
+    const held = await lift(row(page, 201), 'touch');
+    await held.moveBy(0, 160 - held.position().y, 40);
+    expect(await drift(row(page, 201), held)).toBeLessThan(3);
+    await expect(row(page, 1)).toBeInViewport({ timeout: 30_000 });
+    expect(await drift(row(page, 201), held)).toBeLessThan(3);
+    await held.release();
+    await expectShownInOrder(page, 201, 1, 2);
+    expect((await storedOrder(page))[0]).toBe(201);
+  });
+
+  test('held at the edge, the list gathers speed', async ({ page }) => {
+    await launchWith(page, numbered(2000));
+    const held = await lift(row(page, 2), 'touch');
+    await held.moveBy(0, 835 - held.position().y, 40);
+    await expect(row(page, 2)).toBeInViewport();
+    await expect
+      .poll(() => firstInView(page), { timeout: 30_000 })
+      .toBeGreaterThan(400);
+    expect(await drift(row(page, 2), held)).toBeLessThan(3);
+    await held.moveBy(0, -300, 40);
+    await page.waitForTimeout(1000);
+    const before = await boxOf(row(page, 2));
+    await held.release();
+    await page.waitForTimeout(1000);
+    const after = await boxOf(row(page, 2));
+    expect(Math.abs(after.centreY - before.centreY)).toBeLessThan(70);
+    expect((await storedOrder(page)).indexOf(2)).toBeGreaterThan(400);
+  });
+
+  test('a flick lands where it ends', async ({ page }) => {
+    await launchWith(page, numbered(12));
+    const [from, to] = [await boxOf(row(page, 1)), await boxOf(row(page, 4))];
+    const held = await lift(row(page, 1), 'touch');
+    await held.moveBy(0, to.y - from.y, 110);
+    await held.release();
+    await expectShownInOrder(page, 2, 3, 4, 1, 5);
+  });
+
+  test('a touch that the system cancels moves nothing', async ({ page }) => {
+    await launchWith(page, numbered(6));
+    const before = await boxOf(row(page, 1));
+    const held = await lift(row(page, 1), 'touch');
+    await held.moveBy(0, 250);
+    await held.cancel();
+    await expect.poll(() => boxOf(row(page, 1))).toEqual(before);
+    await dragOnto(row(page, 6), row(page, 5), 'touch');
+    expect(await storedOrder(page)).toEqual([1, 2, 3, 4, 6, 5]);
+  });
+
+  test('lifted while pages still arrive, it stays lifted', async ({ page }) => {
+    await launchWith(page, numbered(2500));
+    await slowLaterPages(page, 1500);
+    await page.reload();
+    const held = await lift(row(page, 1), 'touch');
+    await held.moveBy(0, 200);
+    await page.waitForTimeout(4500);
+    expect(await drift(row(page, 1), held)).toBeLessThan(2);
+    await held.release();
+    await expectShownInOrder(page, 3, 1, 4);
+  });
+
+  test('with reduced motion, a drop in place leaves every row in its place', async ({
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await launchWith(page, numbered(4));
+    const places = () => Promise.all([1, 2].map(n => boxOf(row(page, n))));
+    const before = await places();
+    const held = await lift(row(page, 1), 'touch');
+    await held.moveBy(0, 100);
+    await held.moveBy(0, -85);
+    await held.release();
+    await expect.poll(places).toEqual(before);
+  });
+});
 
 test('a drag is true after scrolling up from a new phrase', async ({
   page,

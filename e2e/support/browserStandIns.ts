@@ -49,13 +49,21 @@ export async function replaceVoices(page: Page, tags: string[]) {
   }`);
 }
 
-/** Makes the database's worker hear of each commit late, as on a slow phone. */
+/** Makes the database's worker hear late of each statement that holds `sql`. */
+const slowing = (sql: string, ms: number) => `{
+  const post = Worker.prototype.postMessage;
+  Worker.prototype.postMessage = function (message) {
+    const isSlow = message.data?.source?.includes(${JSON.stringify(sql)});
+    if (!isSlow) return post.call(this, message);
+    setTimeout(() => post.call(this, message), ${ms});
+  };
+}`;
+
 export async function slowWrites(page: Page, ms: number) {
-  await page.evaluate(`{
-    const post = Worker.prototype.postMessage;
-    Worker.prototype.postMessage = function (message) {
-      if (message.data?.source !== 'COMMIT') return post.call(this, message);
-      setTimeout(() => post.call(this, message), ${ms});
-    };
-  }`);
+  await page.evaluate(slowing('COMMIT', ms));
+}
+
+/** From the next launch on. */
+export async function slowLaterPages(page: Page, ms: number) {
+  await page.addInitScript(slowing('> (SELECT sort_index', ms));
 }

@@ -6,10 +6,12 @@ import { MAX_BAR_TEXT_SCALE } from '@/theme/metrics';
 export async function doubleTextSize(page: Page) {
   await page.evaluate(barScale => {
     for (const text of document.querySelectorAll<HTMLElement>(
-      'body [lang]:not([data-doubled])',
+      'body [lang]:not([data-doubled], [data-testid=shown-translation])',
     )) {
       const { fontSize, lineHeight } = getComputedStyle(text);
-      const isTitleBar = text.matches('main h1, [data-testid=save] *');
+      const isTitleBar = text.matches(
+        'main h1, :is([data-testid=save], [data-testid=move-to-top], [data-testid=edit-phrase]) *',
+      );
       const scale = isTitleBar ? barScale : 2;
       text.dataset.doubled = '';
       text.style.fontSize = `${parseFloat(fontSize) * scale}px`;

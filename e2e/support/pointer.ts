@@ -84,8 +84,8 @@ export async function press(target: Locator, kind: PointerKind, at?: Point) {
   };
 }
 
-export async function lift(row: Locator, kind: PointerKind) {
-  const held = await press(row.getByTestId('drag-handle'), kind);
+export async function lift(row: Locator, kind: PointerKind, at?: Point) {
+  const held = await press(row.getByTestId('drag-handle'), kind, at);
   await row.page().waitForTimeout(LONG_PRESS_MS);
   return held;
 }

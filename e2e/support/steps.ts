@@ -49,6 +49,7 @@ export async function addPhrase(
 
 export async function editPhrase(page: Page, text: string) {
   await tap(rowOf(page, text).getByTestId('phrase-text'));
+  await tap(page.getByTestId('edit-phrase'));
   await page.getByTestId('source').waitFor();
 }
 

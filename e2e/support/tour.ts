@@ -39,6 +39,8 @@ export async function tour(
   await stopAt('search', t('reorderOffInSearch'));
 
   await tap(shown(page, 'phrase-text').first());
+  await stopAt('large-view', t('edit'));
+  await tap(page.getByTestId('edit-phrase'));
   await stopAt('editor', t('packNeeded'));
   await page.getByTestId('source').fill('word '.repeat(101));
   await stopAt('too-long', t('sourceTooLong', { limit: 500 }));

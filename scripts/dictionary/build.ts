@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { parseCedict } from './cedict';
 import { compileDictionary } from './compile';
+import { compileHanForms } from './hanForms';
 import { parseJieba } from './jieba';
 import { parseUnihan } from './unihan';
 
@@ -20,12 +21,17 @@ const unihan = execFileSync('bzcat', [unihanFile], {
   maxBuffer: Infinity,
 });
 
-const dictionary = compileDictionary(
-  parseCedict(cedict),
-  parseUnihan(unihan),
-  parseJieba(readFileSync(jiebaFile, 'utf8')),
+function writeAsset(path: string, content: object) {
+  writeFileSync(
+    join(__dirname, '../../assets', path),
+    `${JSON.stringify(content, null, 1)}\n`,
+  );
+}
+
+const entries = parseCedict(cedict);
+const jieba = parseJieba(readFileSync(jiebaFile, 'utf8'));
+writeAsset(
+  'pinyin/dictionary.json',
+  compileDictionary(entries, parseUnihan(unihan), jieba),
 );
-writeFileSync(
-  join(__dirname, '../../assets/pinyin/dictionary.json'),
-  `${JSON.stringify(dictionary, null, 1)}\n`,
-);
+writeAsset('search/hanForms.json', compileHanForms(entries));

@@ -5,6 +5,7 @@ import { withGeneratedProjects } from './generatedProjects';
 import { checkLocales } from './locales';
 import { checkPatches } from './patches';
 import { checkPermissions } from './permissions';
+import { checkStatusBar } from './statusBar';
 import { checkSyntax } from './syntax';
 
 function report(claim: string, problems: string[]) {
@@ -24,4 +25,5 @@ void withGeneratedProjects(async root => {
     await checkPermissions(root),
   );
   report('Both projects declare the interface languages', checkLocales(root));
+  report('iOS lets each screen set the status bar', checkStatusBar(root));
 });

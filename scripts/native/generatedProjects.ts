@@ -1,5 +1,12 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  globSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -31,4 +38,10 @@ export async function withGeneratedProjects(
   } finally {
     rmSync(root, { recursive: true });
   }
+}
+
+export function readGenerated(root: string, pattern: string): string {
+  return globSync(path.join(root, pattern))
+    .map(file => readFileSync(file, 'utf8'))
+    .join('');
 }

@@ -1,23 +1,15 @@
-import { globSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { LOCALES } from '@/i18n/locales';
 
 import { differences } from './differences';
-
-function read(root: string, pattern: string) {
-  return globSync(path.join(root, pattern))
-    .map(file => readFileSync(file, 'utf8'))
-    .join('');
-}
+import { readGenerated } from './generatedProjects';
 
 export function checkLocales(root: string): string[] {
-  const plist = read(root, 'ios/*/Info.plist');
+  const plist = readGenerated(root, 'ios/*/Info.plist');
   const plistEntry = /<key>CFBundleLocalizations<\/key>.*?<\/array>/s.exec(
     plist,
   )?.[0];
   const ios = plistEntry?.match(/(?<=<string>)[^<]+/g);
-  const android = read(
+  const android = readGenerated(
     root,
     'android/app/src/main/res/xml/locales_config.xml',
   ).match(/(?<=android:name=")[^"]+/g);

@@ -3,10 +3,10 @@ import { createContext, use } from 'react';
 
 import type { FilePicker } from '@/backup/FilePicker';
 import type { Transliterator } from '@/romanization/Transliterator';
-import type { SpeechPlayer } from '@/speech/speechPlayer';
 import type { Library } from '@/stores/library';
 import type { RepairStore } from '@/stores/repairStore';
 import type { SpeechRateStore } from '@/stores/speechRateStore';
+import type { SpeechStore } from '@/stores/speechStore';
 import type { ToastStore } from '@/stores/toastStore';
 import type { Translator } from '@/translation/Translator';
 
@@ -17,7 +17,7 @@ export interface RunningApp {
   repair: RepairStore;
   speechRate: SpeechRateStore;
   toasts: ToastStore;
-  speech: SpeechPlayer;
+  speech: SpeechStore;
   translator: Translator;
   transliterator: Transliterator;
   filePicker: FilePicker;

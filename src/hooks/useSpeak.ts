@@ -39,13 +39,13 @@ export function useSpeak(lang: LangCode) {
         lang,
         rate,
       });
-      if (outcome !== 'noVoice' && outcome !== 'failed') return;
+      if (outcome === 'finished' || outcome === 'stopped') return;
       toasts.show({
         shownMs: TOAST_MS,
         text:
           outcome === 'noVoice'
             ? t('noVoice', { language: languageName(lang) })
-            : t('speechFailed'),
+            : t(outcome === 'failed' ? 'speechFailed' : 'voicesUnknown'),
         link: {
           label: t('checkVoices'),
           onPress: () => router.navigate(paths.voices),

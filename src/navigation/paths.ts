@@ -10,6 +10,8 @@ export const paths = {
   phraseList: (collectionId: string) => `/collections/${collectionId}` as const,
   newPhrase: (collectionId: string) =>
     `/collections/${collectionId}/new` as const,
-  editPhrase: (collectionId: string, phraseId: string) =>
+  phrase: (collectionId: string, phraseId: string) =>
     `/collections/${collectionId}/${phraseId}` as const,
+  editPhrase: (collectionId: string, phraseId: string) =>
+    `/collections/${collectionId}/${phraseId}/edit` as const,
 } as const;

@@ -20,6 +20,3 @@ export const GAP = ` ${PUNCTUATION}`;
  */
 export const SPACED =
   '0-9A-Za-z\u0100-\u05ff\u0620-\u06d3\u0900-\u0963\u0971-\u0dff';
-
-/** Without those beyond the first plane, which no keyboard offers unasked. */
-export const HAN = '\u3400-\u4dbf\u4e00-\u9fff';

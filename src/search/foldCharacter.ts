@@ -1,4 +1,5 @@
-import { HAN } from './characterClasses';
+import { COMMON_HAN } from '@/phrasebook/han';
+
 import { CHARACTER_FOLDS } from './characterFolds';
 import { foldHan } from './hanForms';
 import { HANGUL_KEYSTROKES } from './hangul';
@@ -33,14 +34,17 @@ const IGNORED_MARKS =
 
 const FOLDS = new Map([...CHARACTER_FOLDS, ...HANGUL_KEYSTROKES]);
 const SPACE = /[\s\x85]/g;
-const COMMON_HAN = new RegExp(`^[${HAN}]$`);
+const ONE_COMMON_HAN = new RegExp(`^[${COMMON_HAN}]$`);
 /** Radicals and compatibility forms decompose to one of these. */
-const ANY_HAN = new RegExp(`[${HAN}]|[\ud840-\ud8bf][\udc00-\udfff]`, 'g');
+const ANY_HAN = new RegExp(
+  `[${COMMON_HAN}]|[\ud840-\ud8bf][\udc00-\udfff]`,
+  'g',
+);
 
 /** What a character, with any joining mark after it, is searched as. */
 export function foldCharacter(character: string): string {
   // A Chinese collection has thousands, and nothing below would change them.
-  if (COMMON_HAN.test(character)) return foldHan(character);
+  if (ONE_COMMON_HAN.test(character)) return foldHan(character);
 
   const parts = character
     .replace(UNSEEN, '')

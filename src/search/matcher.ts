@@ -1,7 +1,8 @@
+import { COMMON_HAN } from '@/phrasebook/han';
 import type { LangCode } from '@/phrasebook/languages';
 import { MAX_CHARACTERS } from '@/phrasebook/phraseText';
 
-import { HAN, PADDING } from './characterClasses';
+import { PADDING } from './characterClasses';
 import {
   type FieldSearch,
   fieldSearch,
@@ -75,7 +76,10 @@ function withUnfinishedHanzi(
   { stem, pinyin }: { stem: string; pinyin: string },
   lang: LangCode | null,
 ): Matcher {
-  const goesOn = sequence([textPattern(stem), uncertain(`${ANY_GAP}[${HAN}]`)]);
+  const goesOn = sequence([
+    textPattern(stem),
+    uncertain(`${ANY_GAP}[${COMMON_HAN}]`),
+  ]);
   const text = fieldSearch(stem + pinyin, [patternFinder(goesOn)]);
   const reading = fieldSearch(pinyin, readingFinders(pinyin, lang));
   const halves = inAnyField(text, reading);

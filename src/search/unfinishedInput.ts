@@ -1,7 +1,7 @@
+import { COMMON_HAN } from '@/phrasebook/han';
+
 // Japanese and Chinese keyboards leave their unfinished work at the end of the
 // field. Reading it keeps a row listed until the character is complete.
-
-import { HAN } from './characterClasses';
 
 const SMALL_KANA = 'ぁぃぅぇぉっゃゅょゎ';
 const LARGE_KANA = 'あいうえおつやゆよわ';
@@ -32,8 +32,8 @@ const KANA_BY_LETTER: Record<string, string> = {
 };
 
 /** One consonant, or the two that start kya, shi, chi and tsu. */
-const PENDING_ROMAJI = new RegExp(`^(.*[ぁ-ゖー${HAN}])([a-z])[hsy]?$`);
-const PENDING_PINYIN = new RegExp(`^(.*[${HAN}])([a-z][a-z' ]*)$`);
+const PENDING_ROMAJI = new RegExp(`^(.*[ぁ-ゖー${COMMON_HAN}])([a-z])[hsy]?$`);
+const PENDING_PINYIN = new RegExp(`^(.*[${COMMON_HAN}])([a-z][a-z' ]*)$`);
 
 interface UnfinishedKana {
   /** The part of the query that will stay. */

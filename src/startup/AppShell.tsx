@@ -15,12 +15,14 @@ import { palette } from '@/theme/palette';
 import { READING_FONT } from '@/theme/textStyles';
 
 import { InterfaceLanguage } from './InterfaceLanguage';
+import { prepareLists } from './prepareLists';
 import { ScreenFailure } from './ScreenFailure';
 import { StorageGate } from './StorageGate';
 import { ToastHost } from './ToastHost';
 
 // The drag library passes dependency lists, which draws a warning for each row.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+prepareLists();
 
 export const unstable_settings = {
   // Collections lies behind whatever screen a launch or a link opens.
@@ -57,7 +59,12 @@ function Screens() {
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View role="main" style={styles.page}>
         <Stack
-          screenOptions={{ headerShown: false, contentStyle: styles.page }}
+          screenOptions={{
+            headerShown: false,
+            contentStyle: styles.page,
+            // Or from iOS 26, any swipe to the side goes back: on a slider or a card too.
+            fullScreenGestureEnabled: false,
+          }}
         />
         <ToastHost />
       </View>

@@ -6,11 +6,11 @@ import type { RunningApp } from '@/hooks/useApp';
 import { launchTarget } from '@/navigation/launchTarget';
 import type { Transliterator } from '@/romanization/Transliterator';
 import type { Narrator } from '@/speech/Narrator';
-import { createSpeechPlayer } from '@/speech/speechPlayer';
 import type { CollectionStore } from '@/stores/collectionStore';
 import { createLibrary } from '@/stores/library';
 import { createRepairStore } from '@/stores/repairStore';
 import { createSpeechRateStore } from '@/stores/speechRateStore';
+import { createSpeechStore } from '@/stores/speechStore';
 import { createToastStore } from '@/stores/toastStore';
 import type { Translator } from '@/translation/Translator';
 
@@ -67,7 +67,7 @@ async function run(device: Device, storage: Storage, show: Show) {
       repair: await createRepairStore(storage, unseenRepair),
       speechRate: createSpeechRateStore(storage, speechRate),
       toasts: createToastStore(),
-      speech: createSpeechPlayer(device.narrator),
+      speech: createSpeechStore(device.narrator),
       translator: device.translator,
       transliterator: device.transliterator,
       filePicker: device.filePicker,

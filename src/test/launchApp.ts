@@ -90,8 +90,7 @@ export async function launchApp({
 
 export const button = name => screen.getByRole('button', { name });
 export const field = label => screen.getByLabelText(label);
-export const alerts = () =>
-  screen.queryAllByRole('alert').map(alert => alert.props.children);
+export const alerts = () => screen.queryAllByRole('alert').map(textOf);
 
 export async function tap(name, role = 'button') {
   await userEvent.press(screen.getByRole(role, { name }));
@@ -121,11 +120,23 @@ export async function screenReaderAction(element, actionName) {
   await wait();
 }
 
-/** The source text of each row on screen, in order. */
-export const listed = () =>
-  screen
-    .queryAllByHintText('Edits this phrase')
-    .filter(({ type }) => type === 'Text')
-    .map(text => text.props.children);
+export const textOf = node =>
+  typeof node === 'string'
+    ? node.replace(/[\u200e\u200f]/g, '')
+    : node.children.map(textOf).join('');
 
-export const editPhrase = source => tap(source);
+/** Each row's first line, which is its source text. */
+const sourceLines = () =>
+  screen.queryAllByTestId('phrase-text').map(row => row.children[0]);
+
+export const listed = () => sourceLines().map(textOf);
+
+export async function showPhrase(source) {
+  await userEvent.press(sourceLines()[listed().indexOf(source)]);
+  await wait();
+}
+
+export async function editPhrase(source) {
+  await showPhrase(source);
+  await tap('Edit');
+}

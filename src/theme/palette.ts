@@ -10,6 +10,7 @@ export const palette = {
   danger: '#B91C1C',
   warning: '#92400E',
   success: '#166534',
+  match: '#FFE58F',
   clear: 'transparent',
   scrim: 'rgba(10, 18, 40, 0.44)',
 } as const;

@@ -13,6 +13,7 @@ const VARIANTS = {
   body: { fontSize: 16 },
   reading: { fontSize: 14, fontFamily },
   typedReading: { fontSize: 16, fontFamily },
+  largeReading: { fontSize: 20, fontFamily },
   link: { fontSize: 14, fontWeight: '600' },
   detail: { fontSize: 14 },
   caption: { fontSize: 12, fontWeight: '600' },
@@ -23,8 +24,13 @@ export type TextVariant = keyof typeof VARIANTS;
 // These stack marks above and below the line, which a tight line would clip.
 const TALL_SCRIPT_LANGUAGES = ['ar', 'bn', 'hi', 'th', 'vi'];
 
+/** A line's height, as a multiple of the type size. */
+export function leadingOf(language: string): number {
+  return TALL_SCRIPT_LANGUAGES.includes(language) ? 1.7 : 1.4;
+}
+
 export function textStyle(variant: TextVariant, language: string) {
   const style = VARIANTS[variant];
-  const leading = TALL_SCRIPT_LANGUAGES.includes(language) ? 1.7 : 1.4;
-  return { ...style, lineHeight: Math.round(style.fontSize * leading) };
+  const lineHeight = Math.round(style.fontSize * leadingOf(language));
+  return { ...style, lineHeight };
 }

@@ -4,16 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { palette } from '@/theme/palette';
 
 import { TitleBar, type TitleBarProps } from './TitleBar';
+import { useInsets } from './useInsets';
 
 interface PageProps extends TitleBarProps {
   children: ReactNode;
 }
 
 export function Page({ children, ...titleBar }: PageProps) {
+  const { side } = useInsets();
   return (
     <View style={styles.page}>
       <TitleBar {...titleBar} />
-      {children}
+      <View style={[styles.page, { marginHorizontal: side }]}>{children}</View>
     </View>
   );
 }

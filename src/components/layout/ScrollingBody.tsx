@@ -1,12 +1,13 @@
 import type { ComponentProps } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PAGE_COLUMN, space } from '@/theme/metrics';
 
+import { useInsets } from './useInsets';
+
 /** A page's padded column, which ends clear of the home bar. */
 export function useScrollingColumn() {
-  const paddingBottom = useSafeAreaInsets().bottom + space.l;
+  const paddingBottom = useInsets().bottom + space.l;
   return [styles.column, { paddingBottom }];
 }
 

@@ -1,8 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMessages } from '@/i18n/useMessages';
 import { MAX_BAR_TEXT_SCALE, size, space } from '@/theme/metrics';
@@ -11,6 +8,8 @@ import { palette } from '@/theme/palette';
 import { GlyphButton } from '../ui/GlyphButton';
 import { useChevrons } from '../ui/useChevrons';
 import { Wording } from '../ui/Wording';
+import { StatusBarStyle } from './StatusBarStyle';
+import { useInsets } from './useInsets';
 
 const TONES = {
   home: { fill: palette.blue, rule: palette.blue, ink: palette.onBlue },
@@ -33,18 +32,18 @@ export function TitleBar(props: TitleBarProps) {
   const { tone, title, spokenTitle, onBack, atStart, atEnd } = props;
   const { t } = useMessages();
   const { Back } = useChevrons();
-  const { top } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
+  const { top, side } = useInsets();
   const { fill, rule, ink } = TONES[tone];
 
   return (
     <View
       style={[
         styles.bar,
-        { paddingTop: top + space.m, backgroundColor: fill, borderColor: rule },
+        { paddingTop: top + space.m, paddingHorizontal: side + space.s },
+        { backgroundColor: fill, borderColor: rule },
       ]}
     >
-      {isFocused && <StatusBar style={tone === 'home' ? 'light' : 'dark'} />}
+      <StatusBarStyle style={tone === 'home' ? 'light' : 'dark'} />
       <View style={styles.slot}>
         {onBack ? (
           <GlyphButton
@@ -77,7 +76,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: space.s,
     paddingBottom: space.m,
     borderBottomWidth: 1,
   },

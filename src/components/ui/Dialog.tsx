@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMessages } from '@/i18n/useMessages';
 import { corner, size, space } from '@/theme/metrics';
@@ -9,6 +8,7 @@ import { palette } from '@/theme/palette';
 import { Directed } from '../layout/Directed';
 import { recordTap } from '../presses/taps';
 import { touchOf } from '../presses/touchOf';
+import { useInsets } from '../layout/useInsets';
 
 interface DialogProps {
   label: string;
@@ -19,12 +19,13 @@ interface DialogProps {
 /** Holds focus until it is dismissed: by back, Escape or a tap outside. */
 export function Dialog({ label, onDismiss, children }: DialogProps) {
   const { direction } = useMessages();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, side } = useInsets();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
       onRequestClose={onDismiss}
     >
@@ -32,7 +33,11 @@ export function Dialog({ label, onDismiss, children }: DialogProps) {
         direction={direction}
         style={[
           styles.centre,
-          { paddingTop: top + space.xl, paddingBottom: bottom + space.xl },
+          {
+            paddingTop: top + space.xl,
+            paddingBottom: bottom + space.xl,
+            paddingHorizontal: side + space.l,
+          },
         ]}
       >
         {/* Not a button, which would take the dialog's first focus. */}
@@ -57,7 +62,6 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.l,
   },
   scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
   sheet: {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ComponentRef, useRef } from 'react';
 import {
   type GestureResponderEvent,
   Platform,
@@ -7,12 +7,17 @@ import {
 } from 'react-native';
 
 import { useMessages } from '@/i18n/useMessages';
-import { corner, size } from '@/theme/metrics';
+import { corner, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 import { browserKeys } from './browserKeys';
 
-const THUMB = 24;
+// How far a finger moves before it counts as sliding or as scrolling.
+const SLOP = 8;
+
+// Or a browser takes a slide for a swipe back.
+const SCROLLS_ONLY_UPRIGHT: object =
+  Platform.OS === 'web' ? { touchAction: 'pan-y' } : {};
 
 interface SliderProps {
   label: string;
@@ -27,7 +32,8 @@ interface SliderProps {
 export function Slider(props: SliderProps) {
   const { label, min, max, step, value, valueText, onChange } = props;
   const isMirrored = useMessages().direction === 'rtl';
-  const [width, setWidth] = useState(0);
+  const track = useRef<ComponentRef<typeof View>>(null);
+  const touch = useRef({ pageX: 0, pageY: 0, kind: 'tap' });
   const share = (value - min) / (max - min);
 
   function setNear(wanted: number) {
@@ -39,13 +45,27 @@ export function Slider(props: SliderProps) {
   const increment = () => setNear(value + step);
   const decrement = () => setNear(value - step);
 
+  // Not locationX, which Android gives for whichever view is under the finger.
   function follow({ nativeEvent }: GestureResponderEvent) {
-    const fromLeft = (nativeEvent.locationX - THUMB / 2) / (width - THUMB);
+    const { x, width } = track.current!.getBoundingClientRect();
+    const fromLeft =
+      (nativeEvent.pageX - x - size.sliderThumb / 2) /
+      (width - size.sliderThumb);
     setNear(min + (isMirrored ? 1 - fromLeft : fromLeft) * (max - min));
+  }
+
+  function onMove(event: GestureResponderEvent) {
+    const across = Math.abs(event.nativeEvent.pageX - touch.current.pageX);
+    const along = Math.abs(event.nativeEvent.pageY - touch.current.pageY);
+    if (touch.current.kind === 'tap' && Math.max(across, along) > SLOP) {
+      touch.current.kind = across > along ? 'slide' : 'scroll';
+    }
+    if (touch.current.kind === 'slide') follow(event);
   }
 
   return (
     <View
+      ref={track}
       accessible
       focusable
       accessibilityRole="adjustable"
@@ -69,12 +89,16 @@ export function Slider(props: SliderProps) {
         Home: () => setNear(min),
         End: () => setNear(max),
       })}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={follow}
-      onResponderMove={follow}
-      style={styles.target}
+      onResponderTerminationRequest={() => touch.current.kind !== 'slide'}
+      onResponderGrant={({ nativeEvent: { pageX, pageY } }) => {
+        touch.current = { pageX, pageY, kind: 'tap' };
+      }}
+      onResponderMove={onMove}
+      onResponderRelease={event => {
+        if (touch.current.kind === 'tap') follow(event);
+      }}
+      style={[styles.target, SCROLLS_ONLY_UPRIGHT]}
     >
       <View style={[styles.track, styles.filled, { flexGrow: share }]} />
       <View style={styles.thumb} />
@@ -92,14 +116,14 @@ const styles = StyleSheet.create({
     userSelect: 'none',
   },
   track: {
-    height: 4,
+    height: space.xs,
     borderRadius: corner.round,
     backgroundColor: palette.outline,
   },
   filled: { backgroundColor: palette.blue },
   thumb: {
-    width: THUMB,
-    height: THUMB,
+    width: size.sliderThumb,
+    height: size.sliderThumb,
     borderRadius: corner.round,
     backgroundColor: palette.blue,
   },

@@ -14,18 +14,15 @@ import {
   View,
 } from 'react-native';
 
-import { space } from '@/theme/metrics';
+import { size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 import type { TextVariant } from '@/theme/textStyles';
 
 import { EdgeLabel } from './EdgeLabel';
-import { inLanguage } from './inLanguage';
+import { inputInLanguage } from './inLanguage';
 import { Notice } from './Notice';
 import { surfaces } from './surfaces';
 import { Wording } from './Wording';
-
-// Past this the text scrolls inside, so its end stays above the keyboard.
-const MAX_HEIGHT = 168;
 
 // Phones grow a field with its text by themselves.
 const GROWS_IN_BROWSER: object =
@@ -58,7 +55,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const written = inLanguage(language, variant);
+  const written = inputInLanguage(language, variant);
 
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   useImperativeHandle(ref, () => ({
@@ -118,7 +115,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   text: {
-    maxHeight: MAX_HEIGHT,
+    maxHeight: size.tallestField,
     paddingHorizontal: space.m,
     // Unlike padding, a border stops scrolled text short of the label.
     borderTopWidth: space.s,

@@ -1,6 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMessages } from '@/i18n/useMessages';
 import { corner, glyph, RAISED_SHADOW, size, space } from '@/theme/metrics';
@@ -10,6 +9,10 @@ import { GlyphButton } from './GlyphButton';
 import { Tappable } from './Tappable';
 import { useAnnouncement } from './useAnnouncement';
 import { Wording } from './Wording';
+import { useInsets } from '../layout/useInsets';
+
+// Above the large view's buttons.
+const CLEARANCE = size.largeButton + 2 * space.l;
 
 interface ToastProps {
   text: string;
@@ -20,10 +23,14 @@ interface ToastProps {
 export function Toast({ text, link, onClose }: ToastProps) {
   const { t } = useMessages();
   const announced = useAnnouncement(text);
-  // Above the floating + button.
-  const bottom = useSafeAreaInsets().bottom + size.floatingButton + 2 * space.l;
+  const { bottom, side } = useInsets();
   return (
-    <View style={[styles.anchor, { bottom }]}>
+    <View
+      style={[
+        styles.anchor,
+        { bottom: bottom + CLEARANCE, marginHorizontal: side },
+      ]}
+    >
       <View style={styles.toast}>
         <View style={styles.message}>
           <Wording

@@ -1,10 +1,10 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useMessages } from '@/i18n/useMessages';
 import { palette } from '@/theme/palette';
 import type { TextVariant } from '@/theme/textStyles';
 
-import { inLanguage, withBaseDirection } from './inLanguage';
+import { directionMark, inLanguage } from './inLanguage';
 
 interface WordingProps extends TextProps {
   children: string;
@@ -12,6 +12,8 @@ interface WordingProps extends TextProps {
   color?: string;
   /** The text's own language tag, where it isn't the interface's. */
   language?: string;
+  /** Sorted ranges of the text to highlight, each as its start and end. */
+  marks?: readonly (readonly [number, number])[];
 }
 
 /** All text on screen. */
@@ -20,14 +22,32 @@ export function Wording({
   variant = 'body',
   color = palette.ink,
   language,
+  marks = [],
   style,
   ...textProps
 }: WordingProps) {
   const { locale } = useMessages();
-  const written = inLanguage(language ?? locale, variant);
+  const tag = language ?? locale;
+  const written = inLanguage(tag, variant);
+  const lineStart = directionMark(children, tag);
+  // Unmarked and marked pieces take turns.
+  const pieces = [0, ...marks.flat()].map((start, at, cuts) => {
+    const piece = children.slice(start, cuts[at + 1]);
+    const text =
+      (at === 0 ? lineStart : '') + piece.replaceAll('\n', `\n${lineStart}`);
+    return at % 2 === 0 ? (
+      text
+    ) : (
+      <Text key={at} style={styles.mark}>
+        {text}
+      </Text>
+    );
+  });
   return (
     <Text {...textProps} {...written} style={[written.style, { color }, style]}>
-      {withBaseDirection(children, language ?? locale)}
+      {pieces.length === 1 ? pieces[0] : pieces}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ mark: { backgroundColor: palette.match } });

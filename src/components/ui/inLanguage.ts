@@ -3,14 +3,15 @@ import { Platform, type TextStyle } from 'react-native';
 import { directionOf } from '@/i18n/direction';
 import { textStyle, type TextVariant } from '@/theme/textStyles';
 
-// React Native passes no language to iOS, which draws Han in the device's style.
-const IOS_HAN_FONTS: Partial<Record<string, string>> = {
-  ja: 'Hiragino Sans',
-  'zh-Hans': 'PingFang SC',
-  'zh-Hant': 'PingFang TC',
+// React Native passes no language to phones, which draw Han in the device's style.
+const HAN_FONTS: Partial<Record<string, { ios: string; android: string }>> = {
+  // The local module registers Android's under these names.
+  ja: { ios: 'Hiragino Sans', android: 'Han-ja' },
+  'zh-Hans': { ios: 'PingFang SC', android: 'Han-zh-Hans' },
+  'zh-Hant': { ios: 'PingFang TC', android: 'Han-zh-Hant' },
 };
 
-/** Props that give a text or field its language's direction, glyphs and voice. */
+/** Props that give a text its language's direction, glyphs and voice. */
 export function inLanguage(
   language: string,
   variant: TextVariant,
@@ -24,7 +25,7 @@ export function inLanguage(
   return {
     accessibilityLanguage: language,
     style: {
-      fontFamily: Platform.select({ ios: IOS_HAN_FONTS[language] }),
+      fontFamily: Platform.select(HAN_FONTS[language] ?? {}),
       ...style,
       direction,
       writingDirection: direction,
@@ -33,11 +34,24 @@ export function inLanguage(
   };
 }
 
-/** Android takes each line's direction from its first letter: put a mark there. */
-export function withBaseDirection(text: string, language: string): string {
-  if (Platform.OS !== 'android') return text;
-  return text.replace(
-    /^/gm,
-    directionOf(language) === 'rtl' ? '\u200f' : '\u200e',
-  );
+/** The same for a field. */
+export function inputInLanguage(language: string, variant: TextVariant) {
+  const { style, ...props } = inLanguage(language, variant);
+  // iOS gives fields no layout direction, so their start is always the left.
+  const isMisaligned = Platform.OS === 'ios' && directionOf(language) === 'rtl';
+  return {
+    ...props,
+    style: isMisaligned ? { ...style, textAlign: 'right' as const } : style,
+    // Or in landscape, Android's keyboard takes the whole screen.
+    disableFullscreenUI: true,
+  };
+}
+
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufefc]/;
+
+/** Android takes each line's direction from its first letter. This mark, put there, sets it. */
+export function directionMark(text: string, language: string): string {
+  if (Platform.OS !== 'android') return '';
+  if (directionOf(language) === 'rtl') return '\u200f';
+  return RIGHT_TO_LEFT_LETTER.test(text) ? '\u200e' : '';
 }

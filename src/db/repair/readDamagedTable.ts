@@ -15,14 +15,14 @@ export const tryToRead = (sql: Connection, query: string) =>
 /**
  * Every row that plain SQL reaches, and whether it got through the whole table.
  * A row that is damaged towards its end may still give its `leading` columns.
- * `indexed` are the rowids that an index knows of.
+ * `indexed` are the rows that an index knows of.
  */
 export async function readDamagedTable(
   sql: Connection,
   table: string,
   columns: string,
   leading: string,
-  indexed: Iterable<number>,
+  indexed: Iterable<DamagedRow>,
 ): Promise<{ rows: DamagedRow[]; isWhole: boolean }> {
   const select = (names: string) =>
     `SELECT rowid AS rowid, ${names} FROM ${table} NOT INDEXED`;
@@ -69,9 +69,9 @@ export async function readDamagedTable(
   }
 
   // A stray pointer can lead a scan past sound rows, which a lookup still finds.
-  const scanned = new Set(rows.map(({ rowid }) => rowid));
-  for (const rowid of rows.length > 0 ? indexed : []) {
-    if (scanned.has(rowid)) continue;
+  const scanned = new Set(rows.map(({ id }) => id));
+  for (const { id, rowid } of rows.length > 0 ? indexed : []) {
+    if (scanned.has(id)) continue;
     rows.push(...((await readOne(`WHERE rowid = ${rowid}`)) ?? []));
   }
   return { rows, isWhole: false };

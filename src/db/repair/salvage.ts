@@ -58,7 +58,7 @@ async function salvageCollections(sql: Connection) {
     table,
     COLLECTION_COLUMNS,
     'id',
-    ids?.keys() ?? [],
+    ids?.values() ?? [],
   );
 
   const byId = new Map<unknown, CopiedCollection>();
@@ -90,14 +90,17 @@ async function salvagePhrases(sql: Connection) {
     `${PHRASE_COLUMNS}, collection_id, sort_index,
      created_at AS createdAt, updated_at AS updatedAt`,
     'id, collection_id, source_text AS sourceText, translation',
-    (ids ?? places)?.keys() ?? [],
+    (ids ?? places)?.values() ?? [],
   );
 
-  // A stray pointer can lead to a row twice, or to one that was deleted.
+  // A stray pointer can lead to a row twice, to a deleted one or to rubbish.
   const entries = [...(ids?.values() ?? []), ...(places?.values() ?? [])];
   const known = new Set(entries.flatMap(({ id, rowid }) => [id, rowid]));
+  const sound = new Set(
+    rows.filter(({ id }) => known.has(id)).map(({ rowid }) => rowid),
+  );
   const isLive = ({ id, rowid }: DamagedRow) =>
-    !ids || !places || known.has(id) || known.has(rowid);
+    !ids || !places || known.has(id) || (known.has(rowid) && !sound.has(rowid));
   const unique = new Map(rows.map(row => [`${row.rowid} ${row.id}`, row]));
   const live = [...unique.values()]
     .filter(isLive)

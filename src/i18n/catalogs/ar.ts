@@ -107,7 +107,7 @@ export const ar: Catalog<'zero' | 'one' | 'two' | 'few' | 'many'> = {
     noMatches: 'لا توجد نتائج',
     noPhrases: 'لا توجد عبارات بعد. اضغط على + لإضافة عبارة',
     addPhrase: 'إضافة عبارة',
-    editPhraseHint: 'لتعديل هذه العبارة',
+    showPhraseHint: 'لعرض هذه العبارة بحجم كبير',
     play: 'تشغيل: {phrase}',
     stopPlaying: 'إيقاف التشغيل: {phrase}',
     reorder: 'إعادة ترتيب: {phrase}',
@@ -115,6 +115,9 @@ export const ar: Catalog<'zero' | 'one' | 'two' | 'few' | 'many'> = {
     reorderOffInSearch: 'امسح البحث لإعادة ترتيب العبارات',
     moveUp: 'نقل لأعلى',
     moveDown: 'نقل لأسفل',
+    moveToTop: 'نقل إلى البداية',
+    atTop: 'في البداية',
+    edit: 'تعديل',
     movedTo: 'نُقلت إلى الموضع {position} من {total}',
     noVoice: 'لا يوجد صوت مثبّت للغة {language}',
     speechFailed: 'تعذّر تشغيل هذه العبارة',
@@ -177,6 +180,7 @@ export const ar: Catalog<'zero' | 'one' | 'two' | 'few' | 'many'> = {
     checkVoices: 'التحقق من الأصوات',
     voiceInstalled: 'مثبّت',
     voiceMissing: 'غير مثبّت',
+    voicesUnknown: 'تعذّر التحقق من أصوات هذا الجهاز',
     voicesStepsIos:
       'لإضافة صوت، افتح «الإعدادات»، ثم «تسهيلات الاستخدام»، ثم «المحتوى المنطوق» (أو «القراءة والتحدث»)، ثم «الأصوات».',
     voicesStepsAndroid:

@@ -96,7 +96,7 @@ export const bn: Catalog = {
     noMatches: 'কোনো মিল পাওয়া যায়নি',
     noPhrases: 'এখনও কোনো বাক্যাংশ নেই। যোগ করতে + চিহ্নে ট্যাপ করুন',
     addPhrase: 'বাক্যাংশ যোগ করুন',
-    editPhraseHint: 'এই বাক্যাংশটি এডিট করে',
+    showPhraseHint: 'এই বাক্যাংশটি বড় করে দেখায়',
     play: 'চালান: {phrase}',
     stopPlaying: 'থামান: {phrase}',
     reorder: 'ক্রম বদলান: {phrase}',
@@ -104,6 +104,9 @@ export const bn: Catalog = {
     reorderOffInSearch: 'বাক্যাংশের ক্রম বদলাতে সার্চ মুছুন',
     moveUp: 'উপরে সরান',
     moveDown: 'নিচে সরান',
+    moveToTop: 'সবার উপরে নিন',
+    atTop: 'সবার উপরে আছে',
+    edit: 'এডিট করুন',
     movedTo: '{total}টির মধ্যে {position} নম্বর স্থানে সরানো হয়েছে',
     noVoice: '{language} ভাষার কোনো ভয়েস ইনস্টল করা নেই',
     speechFailed: 'এই বাক্যাংশটি চালানো যায়নি',
@@ -164,6 +167,7 @@ export const bn: Catalog = {
     checkVoices: 'ভয়েস যাচাই করুন',
     voiceInstalled: 'ইনস্টল করা আছে',
     voiceMissing: 'ইনস্টল করা নেই',
+    voicesUnknown: 'এই ডিভাইসের ভয়েস যাচাই করা যায়নি',
     // Older iPhones have no Bengali menus, so the English names are given too.
     voicesStepsIos:
       'ভয়েস যোগ করতে সেটিংস খুলুন, তারপর অ্যাক্সেসিবিলিটি, তারপর কথ্য কনটেন্ট (Spoken Content বা Read & Speak), তারপর ভয়েস বেছে নিন।',

@@ -94,7 +94,7 @@ export const en = {
     noMatches: 'No matches',
     noPhrases: 'No phrases yet. Tap + to add one',
     addPhrase: 'Add phrase',
-    editPhraseHint: 'Edits this phrase',
+    showPhraseHint: 'Shows this phrase large',
     play: 'Play: {phrase}',
     stopPlaying: 'Stop playing: {phrase}',
     reorder: 'Reorder: {phrase}',
@@ -102,6 +102,9 @@ export const en = {
     reorderOffInSearch: 'Clear the search to reorder phrases',
     moveUp: 'Move up',
     moveDown: 'Move down',
+    moveToTop: 'Move to top',
+    atTop: 'At the top',
+    edit: 'Edit',
     movedTo: 'Moved to position {position} of {total}',
     noVoice: 'No voice installed for {language}',
     speechFailed: "Couldn't play this phrase",
@@ -163,6 +166,7 @@ export const en = {
     checkVoices: 'Check voices',
     voiceInstalled: 'Installed',
     voiceMissing: 'Not installed',
+    voicesUnknown: "Couldn't check this device's voices",
     voicesStepsIos:
       'To add a voice, open Settings, then Accessibility, then Spoken Content (or Read & Speak), then Voices.',
     voicesStepsAndroid:

@@ -102,7 +102,7 @@ export const es: Catalog<'one' | 'many'> = {
     noMatches: 'Sin resultados',
     noPhrases: 'Aún no hay frases. Toca + para añadir una',
     addPhrase: 'Añadir frase',
-    editPhraseHint: 'Edita esta frase',
+    showPhraseHint: 'Muestra esta frase en grande',
     play: 'Reproducir: {phrase}',
     stopPlaying: 'Detener la reproducción: {phrase}',
     reorder: 'Reordenar: {phrase}',
@@ -110,6 +110,9 @@ export const es: Catalog<'one' | 'many'> = {
     reorderOffInSearch: 'Borra la búsqueda para reordenar las frases',
     moveUp: 'Mover hacia arriba',
     moveDown: 'Mover hacia abajo',
+    moveToTop: 'Mover al principio',
+    atTop: 'Es la primera',
+    edit: 'Editar',
     movedTo: 'Se movió a la posición {position} de {total}',
     noVoice: 'No hay ninguna voz instalada en {language}',
     speechFailed: 'No se pudo reproducir esta frase',
@@ -173,6 +176,7 @@ export const es: Catalog<'one' | 'many'> = {
     checkVoices: 'Comprobar voces',
     voiceInstalled: 'Instalada',
     voiceMissing: 'No instalada',
+    voicesUnknown: 'No se pudieron comprobar las voces del dispositivo',
     voicesStepsIos:
       'Para añadir una voz, abre Ajustes (o Configuración) y ve a Accesibilidad, luego a Contenido leído (o Lectura y voz) y después a Voces.',
     voicesStepsAndroid:

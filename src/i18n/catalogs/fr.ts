@@ -102,7 +102,7 @@ export const fr: Catalog<'one' | 'many'> = {
     noMatches: 'Aucun résultat',
     noPhrases: 'Aucune phrase pour l’instant. Touchez + pour en ajouter une',
     addPhrase: 'Ajouter une phrase',
-    editPhraseHint: 'Modifie cette phrase',
+    showPhraseHint: 'Affiche cette phrase en grand',
     play: 'Écouter\u00a0: {phrase}',
     stopPlaying: 'Arrêter la lecture\u00a0: {phrase}',
     reorder: 'Déplacer\u00a0: {phrase}',
@@ -110,6 +110,9 @@ export const fr: Catalog<'one' | 'many'> = {
     reorderOffInSearch: 'Effacez la recherche pour déplacer les phrases',
     moveUp: 'Déplacer vers le haut',
     moveDown: 'Déplacer vers le bas',
+    moveToTop: 'Placer en premier',
+    atTop: 'Déjà en premier',
+    edit: 'Modifier',
     movedTo: 'Déplacée en position {position} sur {total}',
     noVoice: 'Aucune voix installée en {language}',
     speechFailed: 'Impossible de lire cette phrase',
@@ -175,6 +178,7 @@ export const fr: Catalog<'one' | 'many'> = {
     checkVoices: 'Vérifier les voix',
     voiceInstalled: 'Installée',
     voiceMissing: 'Non installée',
+    voicesUnknown: 'Impossible de vérifier les voix de cet appareil',
     voicesStepsIos:
       'Pour ajouter une voix, ouvrez Réglages, puis Accessibilité, puis Contenu énoncé (ou Lire et énoncer), puis Voix.',
     voicesStepsAndroid:

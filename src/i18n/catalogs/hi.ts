@@ -96,7 +96,7 @@ export const hi: Catalog<'one'> = {
     noMatches: 'कोई नतीजा नहीं मिला',
     noPhrases: 'अभी कोई वाक्यांश नहीं है। जोड़ने के लिए + पर टैप करें',
     addPhrase: 'वाक्यांश जोड़ें',
-    editPhraseHint: 'इस वाक्यांश में बदलाव करता है',
+    showPhraseHint: 'इस वाक्यांश को बड़ा करके दिखाता है',
     play: 'चलाएँ: {phrase}',
     stopPlaying: 'रोकें: {phrase}',
     reorder: 'क्रम बदलें: {phrase}',
@@ -104,6 +104,9 @@ export const hi: Catalog<'one'> = {
     reorderOffInSearch: 'वाक्यांशों का क्रम बदलने के लिए खोज साफ़ करें',
     moveUp: 'ऊपर ले जाएँ',
     moveDown: 'नीचे ले जाएँ',
+    moveToTop: 'सबसे ऊपर रखें',
+    atTop: 'सबसे ऊपर है',
+    edit: 'बदलें',
     movedTo: '{total} में से स्थान {position} पर ले जाया गया',
     noVoice: '{language} के लिए कोई आवाज़ इंस्टॉल नहीं है',
     speechFailed: 'यह वाक्यांश चलाया नहीं जा सका',
@@ -163,6 +166,7 @@ export const hi: Catalog<'one'> = {
     checkVoices: 'आवाज़ें जाँचें',
     voiceInstalled: 'इंस्टॉल है',
     voiceMissing: 'इंस्टॉल नहीं है',
+    voicesUnknown: 'इस डिवाइस की आवाज़ें जाँची नहीं जा सकीं',
     voicesStepsIos:
       'आवाज़ जोड़ने के लिए “सेटिंग” खोलें, फिर “ऐक्सेसिबिलिटी”, फिर “बोला गया कॉन्टेंट” (या “पढ़ें और बोलें”), फिर “आवाज़ें” पर जाएँ।',
     voicesStepsAndroid:

@@ -99,7 +99,7 @@ export const id: Catalog = {
     noMatches: 'Tidak ada hasil',
     noPhrases: 'Belum ada frasa. Ketuk + untuk menambahkan',
     addPhrase: 'Tambah frasa',
-    editPhraseHint: 'Mengedit frasa ini',
+    showPhraseHint: 'Menampilkan frasa ini dalam ukuran besar',
     play: 'Putar: {phrase}',
     stopPlaying: 'Hentikan pemutaran: {phrase}',
     reorder: 'Ubah urutan: {phrase}',
@@ -107,6 +107,9 @@ export const id: Catalog = {
     reorderOffInSearch: 'Hapus pencarian untuk mengubah urutan frasa',
     moveUp: 'Pindahkan ke atas',
     moveDown: 'Pindahkan ke bawah',
+    moveToTop: 'Pindah ke teratas',
+    atTop: 'Sudah teratas',
+    edit: 'Ubah',
     movedTo: 'Dipindahkan ke posisi {position} dari {total}',
     noVoice: 'Tidak ada suara yang terinstal untuk bahasa {language}',
     speechFailed: 'Tidak dapat memutar frasa ini',
@@ -168,6 +171,7 @@ export const id: Catalog = {
     checkVoices: 'Periksa suara',
     voiceInstalled: 'Terinstal',
     voiceMissing: 'Belum terinstal',
+    voicesUnknown: 'Tidak dapat memeriksa suara di perangkat ini',
     voicesStepsIos:
       'Untuk menambahkan suara, buka Pengaturan, lalu Aksesibilitas, lalu Konten Lisan (atau Baca & Ucapkan), lalu Suara.',
     voicesStepsAndroid:

@@ -103,7 +103,7 @@ export const pt: Catalog<'one' | 'many'> = {
     noMatches: 'Nenhum resultado',
     noPhrases: 'Nenhuma frase ainda. Toque em + para adicionar uma',
     addPhrase: 'Adicionar frase',
-    editPhraseHint: 'Edita esta frase',
+    showPhraseHint: 'Mostra esta frase em tamanho grande',
     play: 'Reproduzir: {phrase}',
     stopPlaying: 'Parar a reprodução: {phrase}',
     reorder: 'Reordenar: {phrase}',
@@ -111,6 +111,9 @@ export const pt: Catalog<'one' | 'many'> = {
     reorderOffInSearch: 'Limpe a busca para reordenar as frases',
     moveUp: 'Mover para cima',
     moveDown: 'Mover para baixo',
+    moveToTop: 'Mover para o topo',
+    atTop: 'Já está no topo',
+    edit: 'Editar',
     movedTo: 'Movida para a posição {position} de {total}',
     noVoice: 'Nenhuma voz instalada para {language}',
     speechFailed: 'Não foi possível reproduzir esta frase',
@@ -173,6 +176,7 @@ export const pt: Catalog<'one' | 'many'> = {
     checkVoices: 'Verificar vozes',
     voiceInstalled: 'Instalada',
     voiceMissing: 'Não instalada',
+    voicesUnknown: 'Não foi possível verificar as vozes do dispositivo',
     voicesStepsIos:
       'Para adicionar uma voz, abra Ajustes e toque em Acessibilidade, em Conteúdo Falado (ou Leitura e Fala) e depois em Vozes.',
     voicesStepsAndroid:

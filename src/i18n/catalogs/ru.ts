@@ -103,7 +103,7 @@ export const ru: Catalog<'one' | 'few' | 'many'> = {
     noMatches: 'Ничего не найдено',
     noPhrases: 'Фраз пока нет. Нажмите +, чтобы добавить',
     addPhrase: 'Добавить фразу',
-    editPhraseHint: 'Открывает фразу для правки',
+    showPhraseHint: 'Показывает фразу крупно',
     play: 'Воспроизвести: {phrase}',
     stopPlaying: 'Остановить: {phrase}',
     reorder: 'Переместить: {phrase}',
@@ -111,6 +111,9 @@ export const ru: Catalog<'one' | 'few' | 'many'> = {
     reorderOffInSearch: 'Чтобы менять порядок фраз, очистите поиск',
     moveUp: 'Переместить вверх',
     moveDown: 'Переместить вниз',
+    moveToTop: 'В начало списка',
+    atTop: 'Первая в списке',
+    edit: 'Изменить',
     movedTo: 'Перемещено на позицию {position} из {total}',
     noVoice: 'Не установлен голос для языка: {language}',
     speechFailed: 'Не удалось воспроизвести фразу',
@@ -171,6 +174,7 @@ export const ru: Catalog<'one' | 'few' | 'many'> = {
     checkVoices: 'Проверка голосов',
     voiceInstalled: 'Установлен',
     voiceMissing: 'Не установлен',
+    voicesUnknown: 'Не удалось проверить голоса на устройстве',
     voicesStepsIos:
       'Чтобы добавить голос, откройте «Настройки», затем «Универсальный доступ», «Устный контент» (или «Чтение и речь») и «Голоса».',
     voicesStepsAndroid:

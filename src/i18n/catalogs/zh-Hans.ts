@@ -90,7 +90,7 @@ export const zhHans: Catalog = {
     noMatches: '无匹配结果',
     noPhrases: '还没有短语。点按 + 即可添加',
     addPhrase: '添加短语',
-    editPhraseHint: '编辑此短语',
+    showPhraseHint: '放大显示此短语',
     play: '播放：{phrase}',
     stopPlaying: '停止播放：{phrase}',
     reorder: '调整顺序：{phrase}',
@@ -98,6 +98,9 @@ export const zhHans: Catalog = {
     reorderOffInSearch: '清除搜索内容后可调整短语顺序',
     moveUp: '上移',
     moveDown: '下移',
+    moveToTop: '置顶',
+    atTop: '已置顶',
+    edit: '编辑',
     movedTo: '已移到第 {position} 位，共 {total} 条',
     noVoice: '未安装{language}语音',
     speechFailed: '无法播放此短语',
@@ -155,6 +158,7 @@ export const zhHans: Catalog = {
     checkVoices: '检查语音',
     voiceInstalled: '已安装',
     voiceMissing: '未安装',
+    voicesUnknown: '无法检查此设备的语音',
     voicesStepsIos:
       '要添加语音，请依次打开“设置”“辅助功能”“朗读内容”（或“阅读与朗读”）和“声音”。',
     voicesStepsAndroid:

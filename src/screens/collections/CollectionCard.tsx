@@ -30,7 +30,9 @@ export function CollectionCard(props: CollectionCardProps) {
         testID="collection-row"
         aria-label={`${pairName(collection, 'pairNameSpoken')}, ${count}`}
         accessibilityActions={[{ name: 'delete', label: t('delete') }]}
-        onAccessibilityAction={onAskToDelete}
+        onAccessibilityAction={({ nativeEvent }) => {
+          if (nativeEvent.actionName === 'delete') onAskToDelete();
+        }}
         {...browserKeys({ Delete: onAskToDelete })}
         onPress={onOpen}
         onLongPress={onAskToDelete}

@@ -23,6 +23,7 @@ async function askToDelete(collections) {
 
 test('10. Cascade delete', async () => {
   const app = await askToDelete([SPAIN, CHINA]);
+  expect(screen.getByText(/This also deletes 5 phrases/)).toBeOnTheScreen();
   await tap('Delete');
   expect(app.stored(PHRASE_COUNT)).toEqual([{ n: CHINA.phrases.length }]);
   await tap('New pair');

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: space.s,
     paddingStart: space.m,
-    paddingVertical: 2,
+    paddingVertical: space.line,
   },
   lines: {
     flexGrow: 1,

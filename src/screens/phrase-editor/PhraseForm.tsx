@@ -14,8 +14,9 @@ import { openQuestion } from '@/phrasebook/draft/editorState';
 import { MAX_BAR_TEXT_SCALE, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
+import type { Subject } from '../phrase-view/RoutePhrase';
 import { DraftFields } from './DraftFields';
-import { type EditorSubject, usePhraseEditor } from './usePhraseEditor';
+import { usePhraseEditor } from './usePhraseEditor';
 
 const QUESTIONS = {
   delete: {
@@ -31,7 +32,7 @@ const QUESTIONS = {
 } as const;
 
 /** Save, Cancel and a failure stay at the top, where no keyboard covers them. */
-export function PhraseForm({ subject }: { subject: EditorSubject }) {
+export function PhraseForm({ subject }: { subject: Subject }) {
   const { t } = useMessages();
   const editor = usePhraseEditor(subject);
   const step = useStore(editor, state => state.step);

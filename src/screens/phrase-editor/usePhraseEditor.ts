@@ -6,19 +6,11 @@ import { useApp } from '@/hooks/useApp';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { paths } from '@/navigation/paths';
 import { hasChanges } from '@/phrasebook/draft/draft';
-import type { Collection } from '@/phrasebook/model';
-import type { CollectionStore } from '@/stores/collectionStore';
 import { createEditorStore } from '@/stores/editorStore';
-import type { ListedPhrase } from '@/stores/listedPhrase';
 
-export interface EditorSubject {
-  store: CollectionStore;
-  collection: Collection;
-  /** Null for a new phrase. */
-  saved: ListedPhrase | null;
-}
+import type { Subject } from '../phrase-view/RoutePhrase';
 
-export function usePhraseEditor({ store, collection, saved }: EditorSubject) {
+export function usePhraseEditor({ store, collection, saved }: Subject) {
   const { translator, transliterator } = useApp();
   const router = useRouter();
   const phraseId = saved?.id ?? null;

@@ -1,13 +1,16 @@
-import { useCallback } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ComponentRef, useCallback, useMemo, useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import type { CollectionStore } from '@/stores/collectionStore';
 import type { ListedPhrase } from '@/stores/listedPhrase';
 
+import { CellsContext, DragCell } from './dragging/DragCell';
+import { useDrag } from './dragging/useDrag';
 import { PhraseRow, type RowContext } from './PhraseRow';
 import { useReordering } from './useReordering';
 import { useRowLayout } from './useRowLayout';
@@ -16,10 +19,7 @@ import { useScrollToAdded } from './useScrollToAdded';
 // Above the distance at which phones start to scroll, so scrolling wins.
 const DRAG_THRESHOLD = 12;
 
-// A row held this near an end scrolls the list, faster the nearer it is.
-const EDGE = { width: 48, fastestStep: 240 };
-
-// The drop is saved when this spring ends, so it is stiff and doesn't bounce.
+// The drag ends with this spring, so it is stiff and doesn't bounce.
 const SETTLE = {
   mass: 0.2,
   stiffness: 500,
@@ -28,60 +28,94 @@ const SETTLE = {
   energyThreshold: 1e-4,
 };
 
+// Or a browser would scroll by itself under a drag, as rows above are measured.
+const UNANCHORED: object =
+  Platform.OS === 'web' ? { overflowAnchor: 'none' } : {};
+
 interface OrderedPhrasesProps {
   store: CollectionStore;
   rows: RowContext;
-  padding: ViewStyle;
+  paddingBottom: number;
+  /** Under a search's results it keeps its place, and draws nothing. */
+  isCovered: boolean;
 }
 
 const idOf = (phrase: ListedPhrase) => phrase.id;
 
-export function OrderedPhrases({ store, rows, padding }: OrderedPhrasesProps) {
+export function OrderedPhrases(props: OrderedPhrasesProps) {
+  const { store, rows, paddingBottom, isCovered } = props;
   const phrases = useStore(store, state => state.phrases);
-  const { drop, nudge } = useReordering(store);
-  const { getItemLayout, recordHeight } = useRowLayout();
-  const { list, onContentSizeChange } = useScrollToAdded(store);
+  const frame = useRef<ComponentRef<typeof View>>(null);
+  const list = useRef<FlatList<ListedPhrase>>(null);
+  const scrollTo = (offset: number) =>
+    list.current?.scrollToOffset({ offset, animated: false });
+
+  const move = useReordering(store);
+  const layout = useRowLayout(rows.pair);
+  const onContentSizeChange = useScrollToAdded(store, scrollTo);
+  const { cells, listProps } = useDrag({
+    rows: phrases,
+    layout,
+    viewport: () => frame.current!.getBoundingClientRect(),
+    paddingBottom,
+    scrollTo,
+    onDrop: move,
+  });
 
   const renderRow = useCallback(
-    ({ item, drag, isActive }: RenderItemParams<ListedPhrase>) => (
-      <View
-        onLayout={({ nativeEvent }) =>
-          recordHeight(item, nativeEvent.layout.height)
-        }
-      >
+    ({ item, drag, isActive }: RenderItemParams<ListedPhrase>) =>
+      isCovered ? (
+        <View style={{ height: layout.heightOf(item) }} />
+      ) : (
         <PhraseRow
           phrase={item}
           context={rows}
           isLifted={isActive}
-          reorder={{ lift: drag, nudge: step => nudge(item, step) }}
+          reorder={{
+            lift() {
+              store.markAddedAsSeen();
+              drag();
+            },
+            nudge(step) {
+              const now = store.getState().phrases;
+              move(now, now.indexOf(item), now.indexOf(item) + step);
+            },
+          }}
         />
-      </View>
-    ),
-    [rows, nudge, recordHeight],
+      ),
+    [isCovered, layout, rows, store, move],
   );
+  const padding = useMemo(() => ({ paddingBottom }), [paddingBottom]);
 
   return (
-    <DraggableFlatList
-      ref={list}
-      // The library only reads it.
-      data={phrases as ListedPhrase[]}
-      keyExtractor={idOf}
-      renderItem={renderRow}
-      getItemLayout={getItemLayout}
-      onDragEnd={drop}
-      onContentSizeChange={onContentSizeChange}
-      onScrollBeginDrag={store.markAddedAsSeen}
-      autoscrollThreshold={EDGE.width}
-      autoscrollSpeed={EDGE.fastestStep}
-      activationDistance={DRAG_THRESHOLD}
-      animationConfig={SETTLE}
-      initialNumToRender={8}
-      maxToRenderPerBatch={6}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      containerStyle={styles.fill}
-      contentContainerStyle={padding}
-    />
+    <View
+      ref={frame}
+      collapsable={false}
+      aria-hidden={isCovered}
+      style={styles.fill}
+    >
+      <CellsContext value={cells}>
+        <DraggableFlatList
+          {...listProps}
+          ref={list}
+          keyExtractor={idOf}
+          renderItem={renderRow}
+          CellRendererComponent={DragCell}
+          onContentSizeChange={onContentSizeChange}
+          onScrollBeginDrag={store.markAddedAsSeen}
+          scrollEnabled={!isCovered}
+          activationDistance={DRAG_THRESHOLD}
+          animationConfig={SETTLE}
+          initialNumToRender={8}
+          maxToRenderPerBatch={6}
+          windowSize={3}
+          keyboardShouldPersistTaps="handled"
+          containerStyle={styles.fill}
+          style={cells.drag && UNANCHORED}
+          contentContainerStyle={padding}
+        />
+      </CellsContext>
+    </View>
   );
 }
 

@@ -5,6 +5,7 @@ import { Wording } from '@/components/ui/Wording';
 import { useMessages } from '@/i18n/useMessages';
 import type { LanguagePair } from '@/phrasebook/languages';
 import { readingSideOf, readingTagOf } from '@/phrasebook/readingSide';
+import type { Marks } from '@/search/phraseSearch';
 import type { ListedPhrase } from '@/stores/listedPhrase';
 import { space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
@@ -15,18 +16,25 @@ const READS_LINES_APART = Platform.OS === 'ios';
 interface PhraseLinesProps {
   phrase: ListedPhrase;
   pair: LanguagePair;
+  marks?: Marks;
   onPress(): void;
 }
 
-export function PhraseLines({ phrase, pair, onPress }: PhraseLinesProps) {
+export function PhraseLines({
+  phrase,
+  pair,
+  marks,
+  onPress,
+}: PhraseLinesProps) {
   const { t } = useMessages();
-  const editHint = t('editPhraseHint');
+  const hint = t('showPhraseHint');
   const side = readingSideOf(pair);
   const reading = side && phrase.romanization !== null && (
     <Wording
       variant="reading"
       color={palette.blue}
       language={readingTagOf(side)}
+      marks={marks?.romanization}
       style={styles.line}
     >
       {phrase.romanization}
@@ -37,18 +45,19 @@ export function PhraseLines({ phrase, pair, onPress }: PhraseLinesProps) {
     <Tappable
       testID="phrase-text"
       accessible={!READS_LINES_APART}
-      accessibilityHint={editHint}
+      accessibilityHint={hint}
       style={styles.lines}
       onPress={onPress}
     >
       <Wording
         {...(READS_LINES_APART && {
           role: 'button',
-          accessibilityHint: editHint,
+          accessibilityHint: hint,
         })}
         variant="detail"
         color={palette.quietInk}
         language={pair.firstLang}
+        marks={marks?.sourceText}
         style={styles.line}
       >
         {phrase.sourceText}
@@ -57,6 +66,7 @@ export function PhraseLines({ phrase, pair, onPress }: PhraseLinesProps) {
       <Wording
         variant="translation"
         language={pair.secondLang}
+        marks={marks?.translation}
         style={styles.line}
       >
         {phrase.translation}
@@ -71,7 +81,7 @@ const styles = StyleSheet.create({
   lines: {
     flex: 1,
     alignItems: 'flex-start',
-    gap: 2,
+    gap: space.line,
     paddingVertical: space.m,
     paddingEnd: space.s,
   },

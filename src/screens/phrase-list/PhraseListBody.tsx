@@ -2,9 +2,9 @@ import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { useInsets } from '@/components/layout/useInsets';
 import { BlankSlate } from '@/components/ui/BlankSlate';
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { useSpeak } from '@/hooks/useSpeak';
@@ -13,7 +13,7 @@ import { paths } from '@/navigation/paths';
 import type { Collection } from '@/phrasebook/model';
 import { isSearching } from '@/search/phraseSearch';
 import type { CollectionStore } from '@/stores/collectionStore';
-import { PAGE_COLUMN, RAISED_SHADOW, size, space } from '@/theme/metrics';
+import { corner, PAGE_COLUMN, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 import { OrderedPhrases } from './OrderedPhrases';
@@ -29,7 +29,7 @@ interface PhraseListBodyProps {
 export function PhraseListBody({ store, collection }: PhraseListBodyProps) {
   const { t } = useMessages();
   const router = useRouter();
-  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = useInsets().bottom + space.m;
   const showsResults = useStore(store, state => isSearching(state.query));
   const isEmpty = useStore(store, state => state.phrases.length === 0);
   const speak = useSpeak(collection.secondLang);
@@ -38,46 +38,47 @@ export function PhraseListBody({ store, collection }: PhraseListBodyProps) {
     () => ({
       pair: collection,
       speak,
-      edit: ({ id }) => router.navigate(paths.editPhrase(collection.id, id)),
+      show: ({ id }) => router.navigate(paths.phrase(collection.id, id)),
     }),
     [collection, speak, router],
   );
-  // The last row scrolls clear of the + button.
-  const padding = useMemo(
-    () => ({ paddingBottom: bottom + size.floatingButton + 2 * space.l }),
-    [bottom],
-  );
+  const listProps = { store, rows, paddingBottom };
 
   return (
     <View style={styles.column}>
-      <SearchField store={store} />
-      {showsResults ? (
-        <SearchResults store={store} rows={rows} padding={padding} />
-      ) : isEmpty ? (
-        <BlankSlate text={t('noPhrases')} />
-      ) : (
-        <OrderedPhrases store={store} rows={rows} padding={padding} />
-      )}
-      <GlyphButton
-        testID="add-phrase"
-        icon={Plus}
-        label={t('addPhrase')}
-        color={palette.onBlue}
-        style={[styles.add, { bottom: bottom + space.l }]}
-        onPress={() => router.navigate(paths.newPhrase(collection.id))}
-      />
+      <View style={styles.tools}>
+        <SearchField store={store} />
+        <GlyphButton
+          testID="add-phrase"
+          icon={Plus}
+          label={t('addPhrase')}
+          color={palette.onBlue}
+          style={styles.add}
+          onPress={() => router.navigate(paths.newPhrase(collection.id))}
+        />
+      </View>
+      <View style={styles.lists}>
+        {!isEmpty && <OrderedPhrases {...listProps} isCovered={showsResults} />}
+        {isEmpty && !showsResults && <BlankSlate text={t('noPhrases')} />}
+        {showsResults && <SearchResults {...listProps} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   column: { ...PAGE_COLUMN, flex: 1 },
-  add: {
-    position: 'absolute',
-    end: space.l,
-    width: size.floatingButton,
-    height: size.floatingButton,
-    backgroundColor: palette.blue,
-    boxShadow: RAISED_SHADOW,
+  tools: {
+    flexDirection: 'row',
+    gap: space.s,
+    paddingHorizontal: space.l,
+    paddingTop: space.l,
+    paddingBottom: space.s,
   },
+  add: {
+    width: size.control,
+    borderRadius: corner.card,
+    backgroundColor: palette.blue,
+  },
+  lists: { flex: 1 },
 });

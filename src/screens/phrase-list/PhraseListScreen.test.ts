@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { failStatement, statementsOf } from '@/test/databaseFile';
 import {
   alerts,
   button,
+  editPhrase,
   field,
   launchApp,
   listed,
@@ -13,6 +15,7 @@ import {
   wait,
 } from '@/test/launchApp';
 import { CHINA, numbered, SPAIN } from '@/test/samples';
+import { palette } from '@/theme/palette';
 
 const SEARCH = 'Search phrases';
 
@@ -27,6 +30,14 @@ describe('search', () => {
     expect(listed()).toHaveLength(CHINA.phrases.length);
   });
 
+  test('marks what matched', async () => {
+    await launchApp({ collections: [CHINA] });
+    await type(SEARCH, 'tiezhan');
+    expect(screen.getByText('tiě zhàn')).toHaveStyle({
+      backgroundColor: palette.match,
+    });
+  });
+
   test('finds a phrase far past the first page', async () => {
     await launchApp({ collections: [numbered(600)] });
     await type(SEARCH, 'frase 599');
@@ -37,7 +48,7 @@ describe('search', () => {
     const app = await launchApp({ collections: [SPAIN] });
     await type(SEARCH, 'the b');
     expect(listed()).toEqual(['The bill, please', 'Where is the beach?']);
-    await tap('The bill, please');
+    await editPhrase('The bill, please');
     await type(/^Phrase · /, 'The check, please');
     const statements = await statementsOf(app.sqlite, () => tap('Save'));
     expect(statements.filter(sql => /^\s*SELECT/.test(sql))).toEqual([]);
@@ -71,6 +82,14 @@ describe('order', () => {
     await screenReaderAction(handle(1), 'moveDown');
     await app.relaunch();
     expect(listed()).toEqual(['Phrase 3', 'Phrase 2', 'Phrase 1']);
+  });
+
+  test('a move is announced, after whatever is being said', async () => {
+    await launchApp({ collections: [numbered(3)] });
+    await screenReaderAction(handle(3), 'moveUp');
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenLastCalledWith('Moved to position 2 of 3', { queue: true });
   });
 
   test('a failed move is taken back and reported', async () => {
@@ -132,6 +151,30 @@ describe('speech', () => {
     await leave(app);
     expect(app.narrator.stops).toBe(stops + 1);
   });
+
+  test.each([
+    ['speak', "Couldn't play this phrase"],
+    ['voices', "Couldn't check this device's voices"],
+  ])(
+    'a failure of %s is named, and goes with the next try',
+    async (call, text) => {
+      const app = await launchApp({
+        collections: [SPAIN, CHINA],
+        url: '/collections',
+        voices: ['es-ES'],
+      });
+      const failing = jest
+        .spyOn(app.narrator, call)
+        .mockRejectedValue(new Error());
+      await tap(/Spanish/);
+      await tap('Play: Thank you');
+      await wait(1000);
+      expect(alerts()).toEqual([text]);
+      failing.mockRestore();
+      await tap('Play: Thank you');
+      expect([alerts(), playing().length]).toEqual([[], 1]);
+    },
+  );
 
   test('9. No voice installed', async () => {
     await launchApp({ collections: [SPAIN] });

@@ -3,18 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { surfaces } from '@/components/ui/surfaces';
 import type { LanguagePair } from '@/phrasebook/languages';
+import type { Marks } from '@/search/phraseSearch';
 import type { ListedPhrase } from '@/stores/listedPhrase';
 import { RAISED_SHADOW, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
-import { DragHandle, type Reorder } from './DragHandle';
+import { DragHandle, type Reorder } from './dragging/DragHandle';
 import { PhraseLines } from './PhraseLines';
 import { Speaker } from './Speaker';
 
 /** What all rows of a list share. */
 export interface RowContext {
   pair: LanguagePair;
-  edit(phrase: ListedPhrase): void;
+  show(phrase: ListedPhrase): void;
   speak(phrase: ListedPhrase): void;
 }
 
@@ -22,12 +23,14 @@ interface PhraseRowProps {
   phrase: ListedPhrase;
   context: RowContext;
   isLifted?: boolean;
+  /** What a search found in it. */
+  marks?: Marks;
   /** Absent during a search. */
   reorder?: Reorder;
 }
 
 export const PhraseRow = memo(function PhraseRow(props: PhraseRowProps) {
-  const { phrase, context, isLifted, reorder } = props;
+  const { phrase, context, isLifted, marks, reorder } = props;
   return (
     <View
       testID="phrase-row"
@@ -37,7 +40,8 @@ export const PhraseRow = memo(function PhraseRow(props: PhraseRowProps) {
       <PhraseLines
         phrase={phrase}
         pair={context.pair}
-        onPress={() => context.edit(phrase)}
+        marks={marks}
+        onPress={() => context.show(phrase)}
       />
       <Speaker phrase={phrase} onSpeak={context.speak} />
     </View>
@@ -45,7 +49,7 @@ export const PhraseRow = memo(function PhraseRow(props: PhraseRowProps) {
 });
 
 const styles = StyleSheet.create({
-  // Margins, not a list gap: the drag library needs the cells to touch.
+  // Margins, not a list gap: the layout has the cells touch.
   row: {
     marginHorizontal: space.l,
     marginVertical: space.xs,

@@ -5,7 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { GlyphButton } from '@/components/ui/GlyphButton';
-import { inLanguage } from '@/components/ui/inLanguage';
+import { inputInLanguage } from '@/components/ui/inLanguage';
 import { surfaces } from '@/components/ui/surfaces';
 import { useMessages } from '@/i18n/useMessages';
 import type { CollectionStore } from '@/stores/collectionStore';
@@ -17,7 +17,7 @@ export function SearchField({ store }: { store: CollectionStore }) {
   const query = useStore(store, state => state.query);
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const written = inLanguage(locale, 'body');
+  const written = inputInLanguage(locale, 'body');
 
   return (
     <View style={[surfaces.input, styles.box, isFocused && surfaces.focused]}>
@@ -57,13 +57,7 @@ export function SearchField({ store }: { store: CollectionStore }) {
 }
 
 const styles = StyleSheet.create({
-  box: {
-    gap: space.s,
-    marginHorizontal: space.l,
-    marginTop: space.l,
-    marginBottom: space.s,
-    paddingStart: space.m,
-  },
+  box: { flex: 1, gap: space.s, paddingStart: space.m },
   // With a line height, iOS sets a one-line field's text off centre.
   text: { minHeight: size.touch, lineHeight: undefined },
 });

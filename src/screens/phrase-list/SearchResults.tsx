@@ -1,10 +1,10 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import {
   FlatList,
-  type ListRenderItemInfo,
   Platform,
   StyleSheet,
-  type ViewStyle,
+  View,
+  type ViewProps,
 } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -12,7 +12,7 @@ import { BlankSlate } from '@/components/ui/BlankSlate';
 import { Notice } from '@/components/ui/Notice';
 import { Waiting } from '@/components/ui/Waiting';
 import { useMessages } from '@/i18n/useMessages';
-import { filterByQuery } from '@/search/phraseSearch';
+import { filterByQuery, markerFor } from '@/search/phraseSearch';
 import type { CollectionStore } from '@/stores/collectionStore';
 import { type ListedPhrase, readingLangOf } from '@/stores/listedPhrase';
 import { space } from '@/theme/metrics';
@@ -22,14 +22,31 @@ import { PhraseRow, type RowContext } from './PhraseRow';
 interface SearchResultsProps {
   store: CollectionStore;
   rows: RowContext;
-  padding: ViewStyle;
+  paddingBottom: number;
 }
 
 // Keyed by position, a keystroke refills the rows on screen and mounts none.
 const positionKey = (_: ListedPhrase, index: number) => String(index);
 
+// A browser measures zero while another screen covers the list, which would lose its place.
+function ResultCell({ children, onLayout }: ViewProps) {
+  return (
+    <View
+      onLayout={event =>
+        event.nativeEvent.layout.height > 0 && onLayout?.(event)
+      }
+    >
+      {children}
+    </View>
+  );
+}
+
 /** A plain list: rows that can't be dragged are much cheaper to draw. */
-export function SearchResults({ store, rows, padding }: SearchResultsProps) {
+export function SearchResults({
+  store,
+  rows,
+  paddingBottom,
+}: SearchResultsProps) {
   const { t } = useMessages();
   const { phrases, query, status } = useStore(store);
   const list = useRef<FlatList<ListedPhrase>>(null);
@@ -42,19 +59,17 @@ export function SearchResults({ store, rows, padding }: SearchResultsProps) {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  const renderRow = useCallback(
-    ({ item }: ListRenderItemInfo<ListedPhrase>) => (
-      <PhraseRow phrase={item} context={rows} />
-    ),
-    [rows],
-  );
+  const marksOf = markerFor(query, readingLangOf(rows.pair));
 
   return (
     <FlatList
       ref={list}
       data={matches}
       keyExtractor={positionKey}
-      renderItem={renderRow}
+      CellRendererComponent={ResultCell}
+      renderItem={({ item }) => (
+        <PhraseRow phrase={item} context={rows} marks={marksOf(item)} />
+      )}
       ListHeaderComponent={
         <Notice text={t('reorderOffInSearch')} style={styles.hint} />
       }
@@ -70,7 +85,8 @@ export function SearchResults({ store, rows, padding }: SearchResultsProps) {
       // A browser would also drop the focus when a keystroke scrolls the list.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, padding]}
+      style={StyleSheet.absoluteFill}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );
 }

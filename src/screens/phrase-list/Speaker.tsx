@@ -1,38 +1,38 @@
 import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { GlyphButton } from '@/components/ui/GlyphButton';
 import { useApp } from '@/hooks/useApp';
 import type { SpokenPhrase } from '@/hooks/useSpeak';
 import { useMessages } from '@/i18n/useMessages';
-import { glyph } from '@/theme/metrics';
+import { glyph, size } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 interface SpeakerProps {
   phrase: SpokenPhrase;
+  /** As a screen's main action. */
+  isLarge?: boolean;
   disabled?: boolean;
   onSpeak(phrase: SpokenPhrase): void;
 }
 
-export function Speaker({ phrase, disabled, onSpeak }: SpeakerProps) {
+export function Speaker({ phrase, isLarge, disabled, onSpeak }: SpeakerProps) {
   const { t } = useMessages();
   const { speech } = useApp();
-  const isPlaying = useSyncExternalStore(
-    speech.subscribe,
-    () => speech.playingId() === phrase.id,
-  );
+  const isPlaying = useStore(speech, state => state.playingId === phrase.id);
+  const isFilled = isPlaying || isLarge;
   return (
     <GlyphButton
       testID="speak"
       icon={isPlaying ? Square : Volume2}
-      iconSize={glyph.card}
+      iconSize={isLarge ? glyph.large : glyph.card}
       label={t(isPlaying ? 'stopPlaying' : 'play', {
         phrase: phrase.sourceText,
       })}
-      color={isPlaying ? palette.onBlue : palette.blue}
-      style={isPlaying ? styles.playing : styles.idle}
+      color={isFilled ? palette.onBlue : palette.blue}
+      style={[isFilled ? styles.filled : styles.plain, isLarge && styles.large]}
       disabled={disabled}
       onPress={() => onSpeak(phrase)}
     />
@@ -40,6 +40,7 @@ export function Speaker({ phrase, disabled, onSpeak }: SpeakerProps) {
 }
 
 const styles = StyleSheet.create({
-  idle: { backgroundColor: palette.page },
-  playing: { backgroundColor: palette.blue },
+  plain: { backgroundColor: palette.page },
+  filled: { backgroundColor: palette.blue },
+  large: { width: size.largeButton, height: size.largeButton },
 });

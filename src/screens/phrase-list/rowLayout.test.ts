@@ -14,7 +14,7 @@ test('rows touch, each as tall as it was last measured or else as guessed', () =
         const layout = createRowLayout(row => row.guess);
         for (const [place, measured] of measurements) {
           const row = rows[place % rows.length];
-          layout.getItemLayout(rows, 0);
+          layout.offsetsOf(rows);
           layout.recordHeight(row, measured);
           // Zero is what a hidden list reports.
           row.expected = measured || row.expected;
@@ -22,14 +22,8 @@ test('rows touch, each as tall as it was last measured or else as guessed', () =
 
         for (const order of [rows, rows.toReversed()]) {
           let offset = 0;
-          for (const [index, { expected: length }] of order.entries()) {
-            expect(layout.getItemLayout(order, index)).toEqual({
-              index,
-              offset,
-              length,
-            });
-            offset += length;
-          }
+          const ends = order.map(({ expected }) => (offset += expected));
+          expect([...layout.offsetsOf(order)]).toEqual([0, ...ends]);
         }
       },
     ),

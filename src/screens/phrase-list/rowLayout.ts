@@ -1,38 +1,42 @@
 import type { ListedPhrase } from '@/stores/listedPhrase';
 
-type Rows = ArrayLike<ListedPhrase>;
+import type { Offsets } from './dragging/dragRules';
+
+type Rows = readonly ListedPhrase[];
+
+export type RowLayout = ReturnType<typeof createRowLayout>;
 
 /**
  * Row positions, from measured heights where a row has been drawn and guesses
  * elsewhere. Without them, a list can't scroll to a row it has never drawn.
  */
 export function createRowLayout(guessHeight: (row: ListedPhrase) => number) {
-  const measured = new Map<ListedPhrase, number>();
-  let laidOut: Rows | null = null;
-  let offsets = new Float64Array(0);
+  const measured = new WeakMap<ListedPhrase, number>();
+  let laidOut: { rows: Rows; offsets: Offsets } | null = null;
 
-  function layOut(rows: Rows) {
-    laidOut = rows;
-    offsets = new Float64Array(rows.length + 1);
-    for (let index = 0, offset = 0; index < rows.length; index++) {
-      const row = rows[index]!;
-      offset += measured.get(row) ?? guessHeight(row);
-      offsets[index + 1] = offset;
-    }
-  }
+  const heightOf = (row: ListedPhrase) => measured.get(row) ?? guessHeight(row);
 
   return {
-    getItemLayout(rows: Rows | null | undefined, index: number) {
-      if (rows && rows !== laidOut) layOut(rows);
-      const offset = offsets[index] ?? 0;
-      return { index, offset, length: (offsets[index + 1] ?? offset) - offset };
+    heightOf,
+
+    offsetsOf(rows: Rows): Offsets {
+      if (laidOut?.rows !== rows) {
+        const offsets = new Float64Array(rows.length + 1);
+        for (let index = 0; index < rows.length; index++) {
+          offsets[index + 1] = offsets[index]! + heightOf(rows[index]!);
+        }
+        laidOut = { rows, offsets };
+      }
+      return laidOut.offsets;
     },
 
-    recordHeight(row: ListedPhrase, height: number) {
+    /** Returns whether that moved anything. */
+    recordHeight(row: ListedPhrase, height: number): boolean {
       // A browser measures zero while another screen covers the list.
-      if (height === 0 || height === measured.get(row)) return;
+      if (height === 0 || Math.abs(height - heightOf(row)) < 0.1) return false;
       measured.set(row, height);
       laidOut = null;
+      return true;
     },
   };
 }

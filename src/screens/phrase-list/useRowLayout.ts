@@ -1,31 +1,47 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { size } from '@/theme/metrics';
+import { usePageWidth } from '@/components/layout/useInsets';
+import type { LanguagePair } from '@/phrasebook/languages';
+import { readingSideOf, readingTagOf } from '@/phrasebook/readingSide';
+import { size, space } from '@/theme/metrics';
+import { textHeightGuesser } from '@/theme/textMeasures';
+import { textStyle, type TextVariant } from '@/theme/textStyles';
 
 import { createRowLayout } from './rowLayout';
 
-// What a row spends on margins, padding and its two buttons.
-const FRAME = { width: 138, height: 36 };
+const BORDERS = 2;
 
-// Average character width and line height of the row's two type sizes.
-const SMALL = { character: 6.8, line: 20 };
-const LARGE = { character: 11, line: 28 };
+// What a row spends on its margins, its padding and its two buttons.
+const FRAME = {
+  width: 2 * (space.l + size.touch + space.s) + BORDERS,
+  height: 2 * (space.xs + space.m) + BORDERS + space.line,
+};
 
-export function useRowLayout() {
-  const { width, fontScale } = useWindowDimensions();
+export function useRowLayout(pair: LanguagePair) {
+  const { fontScale } = useWindowDimensions();
+  const width = Math.min(usePageWidth(), size.pageWidth) - FRAME.width;
   return useMemo(() => {
-    const lineWidth =
-      (Math.min(width, size.pageWidth) - FRAME.width) / fontScale;
-    const heightOf = (text: string, { character, line }: typeof SMALL) =>
-      Math.ceil((text.length * character) / lineWidth) * line * fontScale;
+    const side = readingSideOf(pair);
+    const guesser = (variant: TextVariant, language: string) =>
+      textHeightGuesser(
+        textStyle(variant, language),
+        language,
+        width,
+        fontScale,
+      );
+    const source = guesser('detail', pair.firstLang);
+    const translation = guesser('translation', pair.secondLang);
+    const reading = side && guesser('reading', readingTagOf(side));
 
     return createRowLayout(
-      ({ sourceText, translation, romanization }) =>
+      row =>
         FRAME.height +
-        heightOf(sourceText, SMALL) +
-        heightOf(translation, LARGE) +
-        heightOf(romanization ?? '', SMALL),
+        source(row.sourceText) +
+        translation(row.translation) +
+        (reading && row.romanization
+          ? space.line + reading(row.romanization)
+          : 0),
     );
-  }, [width, fontScale]);
+  }, [pair, width, fontScale]);
 }

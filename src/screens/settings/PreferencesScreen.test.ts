@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { failStatement } from '@/test/databaseFile';
-import { alerts, launchApp, screenReaderAction, tap } from '@/test/launchApp';
+import {
+  alerts,
+  launchApp,
+  screenReaderAction,
+  tap,
+  wait,
+} from '@/test/launchApp';
 import { SPAIN } from '@/test/samples';
 
 const slider = () => screen.getByRole('adjustable', { name: 'Speech rate' });
@@ -37,6 +43,19 @@ test('Check voices lists all 20, and looks again on return to the app', async ()
   voices.push('ja-JP');
   await app.moveAppTo('active');
   expect(screen.getAllByText('Installed')).toHaveLength(2);
+});
+
+test('a slow voice list is said to be unchecked, and shows when it comes', async () => {
+  const app = await launchApp({ url: '/settings' });
+  app.narrator.voices = () =>
+    new Promise(answer => setTimeout(answer, 5000, [{ tag: 'ja-JP' }]));
+  await tap('Check voices');
+  await wait(3000);
+  expect(alerts()).toEqual(["Couldn't check this device's voices"]);
+  expect(screen.queryByText('Not installed')).toBeNull();
+  await wait(2000);
+  expect(alerts()).toEqual([]);
+  expect(screen.getAllByText('Not installed')).toHaveLength(19);
 });
 
 test('About credits the dictionary and the font', async () => {

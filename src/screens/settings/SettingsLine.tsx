@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: space.m,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: space.line },
 });

@@ -1,19 +1,21 @@
 import { useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Page } from '@/components/layout/Page';
 import { ScrollingBody } from '@/components/layout/ScrollingBody';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { Notice } from '@/components/ui/Notice';
 import { Waiting } from '@/components/ui/Waiting';
 import { Wording } from '@/components/ui/Wording';
 import { useApp } from '@/hooks/useApp';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useMessages } from '@/i18n/useMessages';
 import { openVoiceSettings } from '@/navigation/settingsLinks';
-import type { LangCode } from '@/phrasebook/languages';
+import { chooseVoice } from '@/speech/voiceMatching';
 import { palette } from '@/theme/palette';
 
 import { SettingsLine } from './SettingsLine';
@@ -29,13 +31,9 @@ export default function VoicesScreen() {
   const { t, languageTitle, languagesByName } = useMessages();
   const router = useRouter();
   const { speech } = useApp();
-  const [voiced, setVoiced] = useState<ReadonlySet<LangCode> | null>(null);
-
-  const check = useCallback(() => {
-    void speech.voicedLanguages().then(setVoiced);
-  }, [speech]);
-  useEffect(check, [check]);
-  useAppStateChange('active', check);
+  const voices = useStore(speech, state => state.voices);
+  useEffect(() => speech.refreshVoices(), [speech]);
+  useAppStateChange('active', speech.refreshVoices);
 
   return (
     <Page tone="inner" title={t('checkVoices')} onBack={() => router.back()}>
@@ -48,10 +46,19 @@ export default function VoicesScreen() {
             onPress={openVoiceSettings}
           />
         )}
-        {voiced ? (
+        {voices === 'unknown' ? (
+          <>
+            <Notice tone="warning" text={t('voicesUnknown')} />
+            <ActionButton
+              kind="plain"
+              label={t('retry')}
+              onPress={speech.refreshVoices}
+            />
+          </>
+        ) : voices ? (
           <SettingsSection>
             {languagesByName().map(lang => {
-              const hasVoice = voiced.has(lang);
+              const hasVoice = chooseVoice(voices, lang) !== undefined;
               return (
                 <SettingsLine
                   key={lang}

@@ -1,9 +1,10 @@
-import { LANG_CODES, type LangCode } from '@/phrasebook/languages';
-import { withinTime } from '@/phrasebook/withinTime';
+import { createStore } from 'zustand';
 
-import type { Narrator } from './Narrator';
-import { createVoiceList } from './voiceList';
-import { chooseVoice } from './voiceMatching';
+import type { LangCode } from '@/phrasebook/languages';
+import { withinTime } from '@/phrasebook/withinTime';
+import type { Narrator } from '@/speech/Narrator';
+import { createVoiceList, type Voices } from '@/speech/voiceList';
+import { chooseVoice } from '@/speech/voiceMatching';
 
 /** iOS reports no errors, so speech that never starts is the only sign. */
 const START_TIMEOUT_MS = 5000;
@@ -15,31 +16,29 @@ interface SpeechRequest {
   rate: number;
 }
 
-type SpeechOutcome = 'finished' | 'stopped' | 'noVoice' | 'failed';
-
-export interface SpeechPlayer {
-  /**
-   * Plays the request, or stops if its id is the one playing. Resolves when
-   * that play ends, and never rejects.
-   */
-  toggle(request: SpeechRequest): Promise<SpeechOutcome>;
-  stop(): void;
-  playingId(): string | null;
-  /** Calls the listener when `playingId` changes. Returns the way to stop. */
-  subscribe(listener: () => void): () => void;
-  /** Asks the device afresh, and never rejects. */
-  voicedLanguages(): Promise<ReadonlySet<LangCode>>;
-  /** Reads the voices in the background, so that the next tap plays at once. */
-  refreshVoices(): void;
-}
+type SpeechOutcome =
+  'finished' | 'stopped' | 'noVoice' | 'voicesUnknown' | 'failed';
 
 interface Play extends SpeechRequest {
   resolve(outcome: SpeechOutcome): void;
 }
 
-export function createSpeechPlayer(narrator: Narrator): SpeechPlayer {
-  const voices = createVoiceList(narrator);
-  const listeners = new Set<() => void>();
+interface SpeechState {
+  playingId: string | null;
+  /** Null until the device has been asked. */
+  voices: Voices | null;
+}
+
+export type SpeechStore = ReturnType<typeof createSpeechStore>;
+
+export function createSpeechStore(narrator: Narrator) {
+  const store = createStore<SpeechState>(() => ({
+    playingId: null,
+    voices: null,
+  }));
+  const readVoices = createVoiceList(narrator, voices =>
+    store.setState({ voices }),
+  );
   let current: Play | null = null;
 
   const silence = () => narrator.stop().catch(() => {});
@@ -47,7 +46,7 @@ export function createSpeechPlayer(narrator: Narrator): SpeechPlayer {
   function replaceCurrent(outcome: SpeechOutcome, next: Play | null) {
     current?.resolve(outcome);
     current = next;
-    listeners.forEach(listener => listener());
+    store.setState({ playingId: next?.id ?? null });
   }
 
   // Whatever the device says of a play that was stopped or replaced is stale.
@@ -56,17 +55,22 @@ export function createSpeechPlayer(narrator: Narrator): SpeechPlayer {
     if (outcome === 'failed') {
       // It may yet start, or its voice may have been removed.
       void silence();
-      void voices.read();
+      void readVoices();
     }
     replaceCurrent(outcome, null);
   }
 
   async function perform(play: Play): Promise<SpeechOutcome> {
     await withinTime(START_TIMEOUT_MS, silence);
+    const voiceIn = (voices: Voices | null) =>
+      voices && voices !== 'unknown' && chooseVoice(voices, play.lang);
     const voice =
-      chooseVoice(voices.known(), play.lang) ??
-      chooseVoice(await voices.read(), play.lang);
-    if (!voice) return 'noVoice';
+      voiceIn(store.getState().voices) || voiceIn(await readVoices());
+    if (!voice) {
+      return store.getState().voices === 'unknown'
+        ? 'voicesUnknown'
+        : 'noVoice';
+    }
     if (play !== current) return 'stopped';
 
     const { text, rate } = play;
@@ -89,7 +93,9 @@ export function createSpeechPlayer(narrator: Narrator): SpeechPlayer {
   }
 
   return {
-    toggle(request) {
+    ...store,
+    /** Plays, or stops if that id is playing. Resolves when the play ends, and never rejects. */
+    toggle(request: SpeechRequest): Promise<SpeechOutcome> {
       if (request.id === current?.id) {
         stop();
         return Promise.resolve('stopped');
@@ -104,15 +110,7 @@ export function createSpeechPlayer(narrator: Narrator): SpeechPlayer {
       });
     },
     stop,
-    playingId: () => current?.id ?? null,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-    async voicedLanguages() {
-      const installed = await voices.read();
-      return new Set(LANG_CODES.filter(lang => chooseVoice(installed, lang)));
-    },
-    refreshVoices: () => void voices.read(),
+    /** Asks ahead of a tap, so that it plays at once. */
+    refreshVoices: () => void readVoices(),
   };
 }

@@ -1,0 +1,2 @@
+/** Phones need nothing. See the browser's twin. */
+export function prepareLists() {}
