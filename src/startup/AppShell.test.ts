@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { encodeBackup } from '@/backup/backupFormat';
 import { EN_ES, phrase } from '@/test/book';
-import { alerts, button, launchApp, listed, tap } from '@/test/launchApp';
+import { alerts, button, launchApp, listed, tap, wait } from '@/test/launchApp';
 import { CHINA, numbered, SPAIN } from '@/test/samples';
+
+import { device } from './device';
 
 test('launches into the collection last opened, with Collections behind it', async () => {
   const app = await launchApp({ collections: [SPAIN, CHINA] });
@@ -24,13 +26,23 @@ test('launches into Collections when none was last opened', async () => {
   expect(screen.getByRole('heading')).toHaveTextContent('Collections');
 });
 
-test('a failed open offers Retry and resets nothing', async () => {
+test('a file that is locked for a moment opens by itself', async () => {
   await launchApp({
     collections: [SPAIN],
     beforeLaunch: sqlite =>
       jest.spyOn(sqlite, 'connect').mockRejectedValueOnce(new Error('Locked')),
   });
+  await wait(400);
+  expect(listed()).toHaveLength(5);
+});
+
+test('a failed open offers Retry and resets nothing', async () => {
+  const app = await launchApp({ collections: [SPAIN] });
+  const locked = jest.spyOn(device, 'connect').mockRejectedValue(new Error());
+  await app.relaunch();
+  await wait(3000);
   expect(alerts()).toEqual(["Couldn't open your phrasebook"]);
+  locked.mockRestore();
   await tap('Retry');
   expect(listed()).toHaveLength(5);
 });

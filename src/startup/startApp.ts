@@ -14,6 +14,8 @@ import { createSpeechStore } from '@/stores/speechStore';
 import { createToastStore } from '@/stores/toastStore';
 import type { Translator } from '@/translation/Translator';
 
+const PATIENCE = { tries: 7, pauseMs: 400 };
+
 export interface Device extends StorageDevice {
   translator: Translator;
   transliterator: Transliterator;
@@ -37,7 +39,7 @@ export async function startApp(
   open: Opener,
   show: Show,
 ): Promise<Storage | null> {
-  const storage = await open(device).catch(() => 'unreachable' as const);
+  const storage = await openPatiently(device, open);
   const outcome =
     typeof storage === 'string' ? storage : await run(device, storage, show);
   if (typeof outcome !== 'string') return outcome;
@@ -47,6 +49,15 @@ export async function startApp(
   }
   show(outcome);
   return null;
+}
+
+/** After a reload, a browser's last page may hold the file for two more seconds. */
+async function openPatiently(device: Device, open: Opener) {
+  for (let tries = 1; ; tries++) {
+    const outcome = await open(device).catch(() => 'unreachable' as const);
+    if (outcome !== 'unreachable' || tries === PATIENCE.tries) return outcome;
+    await new Promise(resume => setTimeout(resume, PATIENCE.pauseMs));
+  }
 }
 
 async function run(device: Device, storage: Storage, show: Show) {
