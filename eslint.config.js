@@ -1,7 +1,7 @@
+const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const jest = require('eslint-plugin-jest');
 const reactNative = require('eslint-plugin-react-native');
-const { defineConfig } = require('eslint/config');
 
 const TESTS = ['**/*.test.{ts,tsx}', 'src/test/**'];
 const ENGINES = [
@@ -120,7 +120,21 @@ const RESTRICTED_SYNTAX = [
 module.exports = defineConfig([
   { ignores: ['dist', 'dist-phones', 'ios', 'android', '.expo'] },
   expo,
-  { rules: { eqeqeq: 'error', 'prefer-const': 'error' } },
+  {
+    rules: {
+      eqeqeq: 'error',
+      'prefer-const': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   {
     files: ['*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },

@@ -1,5 +1,6 @@
-import { parseCedict } from './cedict';
 import { withToneMark } from '@/romanization/pinyin/toneMarks';
+
+import { parseCedict } from './cedict';
 
 test.each([
   ['hao3', 'hǎo'],

@@ -1,6 +1,6 @@
-import asset from '../../assets/search/hanForms.json';
 import { parseCedict } from './cedict';
 import { compileHanForms } from './hanForms';
+import asset from '../../assets/search/hanForms.json';
 
 function formsOf(...lines) {
   const { written, searched } = compileHanForms(parseCedict(lines.join('\n')));

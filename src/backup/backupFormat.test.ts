@@ -16,8 +16,8 @@ const edited = change => {
 };
 
 test('a version 1 backup restores whole, and is saved again as it was', async () => {
-  const { storage, library, id } = await openBook();
-  await library.remove(id);
+  const { storage, registry, id } = await openBook();
+  await registry.remove(id);
   expect(await storage.copyIn(decode(TEXT))).toBe(
     collections.flatMap(each => each.phrases).length,
   );

@@ -3,8 +3,8 @@ import { pairFrom, type Unchecked } from '@/phrasebook/copiedRecords';
 import { COLLECTION_COLUMNS } from './collections';
 import { type Connection, IN_MEMORY, type StorageDevice } from './Connection';
 import { close } from './files';
+import { migrate } from './migrations';
 import { readSettings } from './settings';
-import { upgrade } from './upgrades';
 
 export interface SchemaRow {
   rowid: number;
@@ -24,7 +24,7 @@ const readSchema = (sql: Connection) =>
 export async function schemaOfVersion(device: StorageDevice, version: number) {
   const sql = await device.connect(IN_MEMORY);
   try {
-    await upgrade(sql, 0, version);
+    await migrate(sql, 0, version);
     return await readSchema(sql);
   } finally {
     await close(sql);

@@ -11,8 +11,8 @@ import {
 } from '@/test/databaseFile';
 import { createSqliteDevice } from '@/test/nodeSqlite';
 
+import { MIGRATIONS } from './migrations';
 import { openStorage } from './openStorage';
-import { UPGRADES } from './upgrades';
 
 const PAGE = 4096;
 const newPath = scratchPaths();
@@ -21,7 +21,7 @@ let soundBytes;
 beforeAll(async () => {
   const path = newPath();
   const book = await loadBook({ path, labels: labelled(150) });
-  await book.library.rememberAsLast(book.id);
+  await book.registry.rememberAsLast(book.id);
   await book.storage.close();
   soundBytes = readFileSync(path);
 });
@@ -93,7 +93,7 @@ describe('a file is refused and left byte for byte', () => {
     ['newer', 'CREATE TABLE tags (name TEXT)'],
     ['misnumbered', ''],
   ])('when it claims a newer version: %s', async (failure, change) => {
-    const version = `PRAGMA user_version = ${UPGRADES.length + 1}`;
+    const version = `PRAGMA user_version = ${MIGRATIONS.length + 1}`;
     await expectRefused(alteredBy(`${version}; ${change}`), failure);
   });
 });
@@ -165,20 +165,20 @@ describe('a later upgrade', () => {
     INSERT INTO rebuilt SELECT * FROM collections;
     DROP TABLE collections;
     ALTER TABLE rebuilt RENAME TO collections;`;
-  afterEach(() => UPGRADES.pop());
+  afterEach(() => MIGRATIONS.pop());
 
   test('keeps the phrases when it rebuilds their parent table', async () => {
-    UPGRADES.push(REBUILD);
+    MIGRATIONS.push(REBUILD);
     const book = await loadBook({ path: fileOf(soundBytes) });
     expect(book.shown()).toEqual(labelled(150));
     expect(select(book.file, 'PRAGMA user_version')).toEqual([
-      { user_version: UPGRADES.length },
+      { user_version: MIGRATIONS.length },
     ]);
     expectSound(book.file);
   });
 
   test('leaves the file as it was when it fails halfway', async () => {
-    UPGRADES.push(`${REBUILD} DELETE FROM phrases; SELECT * FROM nowhere;`);
+    MIGRATIONS.push(`${REBUILD} DELETE FROM phrases; SELECT * FROM nowhere;`);
     const path = fileOf(soundBytes);
     const storage = await openStorage(createSqliteDevice(path));
     expect(await storage.getReady()).toBe('unwritable');

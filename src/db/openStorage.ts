@@ -8,9 +8,9 @@ import type { Connection, StorageDevice } from './Connection';
 import { copyIn, copyOut } from './copies';
 import { draftsTable } from './drafts';
 import { close, openCurrentFile } from './files';
+import { OLDEST_READABLE, migrate, MIGRATIONS } from './migrations';
 import { phrasesTable } from './phrases';
 import { settingsTable } from './settings';
-import { OLDEST_READABLE, upgrade, UPGRADES } from './upgrades';
 import { createWorkQueue, inTransaction } from './workQueue';
 
 const ID_LENGTH = 21;
@@ -64,7 +64,7 @@ export function storageOver(
 }
 
 export async function whyTooNew(device: StorageDevice, sql: Connection) {
-  for (let version = UPGRADES.length; version > 0; version--) {
+  for (let version = MIGRATIONS.length; version > 0; version--) {
     if (await hasSchemaOfVersion(device, sql, version).catch(() => false)) {
       return 'misnumbered';
     }
@@ -81,7 +81,7 @@ export async function openStorage(
   const { sql } = file;
   const refuse = (failure: OpenFailure) => close(sql).then(() => failure);
   if (file.version === null) return refuse('damaged');
-  if (file.version > UPGRADES.length)
+  if (file.version > MIGRATIONS.length)
     return refuse(await whyTooNew(device, sql));
 
   let { version } = file;
@@ -90,9 +90,9 @@ export async function openStorage(
     if (version > 0 && !(await isSound(device, sql, version))) return 'damaged';
     try {
       await sql.execAsync(WRITING_PRAGMAS);
-      if (version < UPGRADES.length) {
-        await inTransaction(sql, () => upgrade(sql, version));
-        version = UPGRADES.length;
+      if (version < MIGRATIONS.length) {
+        await inTransaction(sql, () => migrate(sql, version));
+        version = MIGRATIONS.length;
       }
       await sql.execAsync('PRAGMA foreign_keys = ON');
       return 'ready';

@@ -10,7 +10,7 @@ const SORT_INDEX_OF_X =
 
 test('a new phrase gets the max of its own collection plus one', async () => {
   const book = await abcd();
-  const other = await book.library.findOrCreate(EN_RU);
+  const other = await book.registry.findOrCreate(EN_RU);
   await book.storage.phrases.add(other, phrase('X'));
   await book.drop('A', 'D');
   await book.store.add(phrase('E'));
@@ -56,7 +56,7 @@ test.each([
 
 test('the 20th drop into one gap renumbers that collection alone', async () => {
   const book = await abcd();
-  const other = await book.library.findOrCreate(EN_RU);
+  const other = await book.registry.findOrCreate(EN_RU);
   await book.storage.phrases.add(other, phrase('X'));
   book.file.exec("UPDATE phrases SET sort_index = 7.5 WHERE source_text = 'X'");
 
@@ -103,8 +103,8 @@ test('ties break by time of creation, then id, and a drop between them holds', a
 });
 
 test("no write reaches another collection's phrase or place", async () => {
-  const { storage, library, file, id, idOf } = await abcd();
-  const other = await library.findOrCreate(EN_RU);
+  const { storage, registry, file, id, idOf } = await abcd();
+  const other = await registry.findOrCreate(EN_RU);
   const x = await storage.phrases.add(other, phrase('X'));
   const before = everyRow(file);
 

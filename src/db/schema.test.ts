@@ -3,43 +3,43 @@ import { everyRow, select } from '@/test/databaseFile';
 
 describe('collections', () => {
   test('a direction exists once, and its reverse is another', async () => {
-    const { library, id } = await openBook();
+    const { registry, id } = await openBook();
     const reverse = { firstLang: 'es', secondLang: 'en' };
     const ids = await Promise.all(
-      [EN_ES, reverse, reverse].map(library.findOrCreate),
+      [EN_ES, reverse, reverse].map(registry.findOrCreate),
     );
     expect(ids[0]).toBe(id);
     expect(ids[1]).toBe(ids[2]);
     expect(ids[1]).toMatch(/^[\w-]{21}$/);
-    expect(await library.list()).toMatchObject([EN_ES, reverse]);
+    expect(await registry.list()).toMatchObject([EN_ES, reverse]);
   });
 
   test('deleting one takes its phrases and no others', async () => {
-    const { library, storage, file, id } = await openBook({
+    const { registry, storage, file, id } = await openBook({
       labels: labelled(5),
     });
-    const other = await library.findOrCreate(EN_RU);
+    const other = await registry.findOrCreate(EN_RU);
     await storage.phrases.add(other, phrase('kept'));
-    expect(await library.list()).toMatchObject([
+    expect(await registry.list()).toMatchObject([
       { phraseCount: 5 },
       { phraseCount: 1 },
     ]);
 
-    await library.remove(id);
+    await registry.remove(id);
     expect(select(file, 'SELECT source_text FROM phrases')).toEqual([
       { source_text: 'kept' },
     ]);
-    await library.findOrCreate(EN_ES);
-    expect(await library.list()).toMatchObject([
+    await registry.findOrCreate(EN_ES);
+    expect(await registry.list()).toMatchObject([
       { ...EN_RU, phraseCount: 1 },
       { ...EN_ES, phraseCount: 0 },
     ]);
   });
 
   test('storage is empty once the last one is deleted', async () => {
-    const { storage, library, id } = await openBook();
+    const { storage, registry, id } = await openBook();
     expect(await storage.collections.isEmpty()).toBe(false);
-    await library.remove(id);
+    await registry.remove(id);
     expect(await storage.collections.isEmpty()).toBe(true);
   });
 });
@@ -120,10 +120,10 @@ describe('settings', () => {
   });
 
   test('forget the last collection when it is deleted', async () => {
-    const { storage, library, id } = await openBook();
-    await library.rememberAsLast(id);
+    const { storage, registry, id } = await openBook();
+    await registry.rememberAsLast(id);
     expect((await storage.settings.read()).lastCollectionId).toBe(id);
-    await library.remove(id);
+    await registry.remove(id);
     expect((await storage.settings.read()).lastCollectionId).toBeNull();
   });
 });

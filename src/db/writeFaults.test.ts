@@ -11,11 +11,11 @@ import {
 const newPath = scratchPaths();
 
 const WRITES = {
-  create: book => book.library.findOrCreate(EN_RU),
+  create: book => book.registry.findOrCreate(EN_RU),
   save: book => book.store.add(phrase('D')),
   edit: book => book.store.update(book.idOf('B'), phrase('D')),
   'delete phrase': book => book.store.remove(book.idOf('B')),
-  'delete collection': book => book.library.remove(book.id),
+  'delete collection': book => book.registry.remove(book.id),
   drop: book => book.drop('C', null),
   renumber: book => book.drop('C', 'A'),
   'speech rate': book => book.storage.settings.setSpeechRate(0.6),

@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 
 import type { FilePicker } from '@/backup/FilePicker';
 import type { Transliterator } from '@/romanization/Transliterator';
-import type { Library } from '@/stores/library';
+import type { CollectionRegistry } from '@/stores/collectionRegistry';
 import type { RepairStore } from '@/stores/repairStore';
 import type { SpeechRateStore } from '@/stores/speechRateStore';
 import type { SpeechStore } from '@/stores/speechStore';
@@ -11,9 +11,9 @@ import type { ToastStore } from '@/stores/toastStore';
 import type { Translator } from '@/translation/Translator';
 
 /** What lives as long as the app does. `startup/` builds it. */
-export interface RunningApp {
+export interface AppServices {
   launchTarget: Href;
-  library: Library;
+  registry: CollectionRegistry;
   repair: RepairStore;
   speechRate: SpeechRateStore;
   toasts: ToastStore;
@@ -23,10 +23,10 @@ export interface RunningApp {
   filePicker: FilePicker;
 }
 
-export const RunningAppContext = createContext<RunningApp | null>(null);
+export const AppServicesContext = createContext<AppServices | null>(null);
 
-export function useApp(): RunningApp {
-  const app = use(RunningAppContext);
+export function useApp(): AppServices {
+  const app = use(AppServicesContext);
   if (!app) throw new Error('Screens render only once the app has started');
   return app;
 }

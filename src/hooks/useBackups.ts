@@ -31,18 +31,18 @@ export function describeProblem(t: Messages['t'], problem: BackupProblem) {
 
 /** Saves and restores, and says in a toast what came of it. */
 export function useBackups() {
-  const { library, filePicker, toasts } = useApp();
-  const { t, counted } = useMessages();
+  const { registry, filePicker, toasts } = useApp();
+  const { t, plural } = useMessages();
   const [busyWith, setBusyWith] = useState<'save' | 'restore' | null>(null);
   const phrases = (count: number) => ({
-    phrases: counted('phraseCount', count),
+    phrases: plural('phraseCount', count),
   });
 
   async function save() {
     toasts.hide();
     const saved = await saveBackup(filePicker, () => {
       setBusyWith('save');
-      return library.copyOut();
+      return registry.copyOut();
     });
     setBusyWith(null);
     if (saved === null) return;
@@ -63,7 +63,7 @@ export function useBackups() {
       return false;
     }
     setBusyWith('restore');
-    const added = await library.copyIn(backup).catch(() => null);
+    const added = await registry.copyIn(backup).catch(() => null);
     setBusyWith(null);
     toasts.show(
       added === null

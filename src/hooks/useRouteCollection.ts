@@ -7,11 +7,11 @@ import { useApp } from './useApp';
 
 /** The store of the collection that the route names, which starts loading. */
 export function useRouteCollection(): CollectionStore {
-  const { library } = useApp();
+  const { registry } = useApp();
   const { collectionId } = useLocalSearchParams<{ collectionId: string }>();
   const store = useMemo(
-    () => library.storeOf(collectionId),
-    [library, collectionId],
+    () => registry.storeOf(collectionId),
+    [registry, collectionId],
   );
   useEffect(() => void store.load(), [store]);
   return store;

@@ -5,7 +5,7 @@ import type { en } from './catalogs/en';
 type English = typeof en;
 
 export type TextKey = keyof English['text'];
-export type CountedKey = keyof English['counted'];
+export type PluralKey = keyof English['plural'];
 export type PluralForm = 'zero' | 'one' | 'two' | 'few' | 'many' | 'other';
 
 type NamesIn<Text> = Text extends `${string}{${infer Name}}${infer Rest}`
@@ -21,7 +21,7 @@ type Translated<Text> = Text extends `${string}{${infer Name}}${infer Rest}`
   : string;
 
 /** Arabic says none, one and two in words, so those forms may omit the number. */
-type CountedText<Form> = Form extends 'zero' | 'one' | 'two'
+type PluralText<Form> = Form extends 'zero' | 'one' | 'two'
   ? string
   : Translated<'{count}'>;
 
@@ -30,6 +30,6 @@ export interface Catalog<Forms extends PluralForm = never> {
   ownName: string;
   /** As written inside a sentence; lists add the capital. */
   languages: Record<LangCode, string>;
-  counted: Record<CountedKey, { [Form in Forms | 'other']: CountedText<Form> }>;
+  plural: Record<PluralKey, { [Form in Forms | 'other']: PluralText<Form> }>;
   text: { [Key in TextKey]: Translated<English['text'][Key]> };
 }

@@ -20,9 +20,9 @@ const placeholdersOf = text => (text.match(PLACEHOLDER) ?? []).sort();
 const wordsOf = text => text.replace(PLACEHOLDER, '');
 
 /** Every message as `[key, text]`, a counted one once for each form. */
-const entriesOf = ({ text, counted }) => [
+const entriesOf = ({ text, plural }) => [
   ...Object.entries(text),
-  ...Object.entries(counted).flatMap(([key, forms]) =>
+  ...Object.entries(plural).flatMap(([key, forms]) =>
     Object.values(forms).map(form => [key, form]),
   ),
 ];
@@ -66,14 +66,14 @@ describe.each(ALL)('%s', locale => {
     // A Bengali noun keeps its form after a number.
     const needed = new Set(locale === 'bn' ? [] : COUNTS.map(pluralForm));
     needed.add('other');
-    for (const forms of Object.values(catalog.counted)) {
+    for (const forms of Object.values(catalog.plural)) {
       expect(new Set(Object.keys(forms))).toEqual(needed);
     }
   });
 
   // The types let `one` leave the number out, but in Russian it also means 21.
   test('leaves the number out only of a form that means one number', () => {
-    for (const forms of Object.values(catalog.counted)) {
+    for (const forms of Object.values(catalog.plural)) {
       const ambiguous = Object.keys(forms).filter(
         form =>
           !forms[form].includes('{count}') &&
@@ -109,7 +109,7 @@ describe.each(TRANSLATED)('%s against English', locale => {
         Object.keys(text).map(key => [key, placeholdersOf(text[key])]),
       );
     expect(shapeOf(catalog)).toEqual(shapeOf(en));
-    expect(Object.keys(catalog.counted)).toEqual(Object.keys(en.counted));
+    expect(Object.keys(catalog.plural)).toEqual(Object.keys(en.plural));
     expect(
       keysWhere({ ...catalog, text: {} }, text =>
         placeholdersOf(text).some(name => name !== '{count}'),

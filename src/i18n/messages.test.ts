@@ -62,11 +62,11 @@ describe('counts', () => {
     ['pt', 1_000_001, '1.000.001 frases'],
     ['id', 1200, '1.200 frasa'],
   ])('%s for %d is %s', (locale, count, expected) => {
-    expect(messagesFor(locale).counted('phraseCount', count)).toBe(expected);
+    expect(messagesFor(locale).plural('phraseCount', count)).toBe(expected);
   });
 
   test('a form that a catalog leaves out falls back to `other`', () => {
-    expect(messagesFor('bn').counted('phraseCount', 1)).toBe('১টি বাক্যাংশ');
+    expect(messagesFor('bn').plural('phraseCount', 1)).toBe('১টি বাক্যাংশ');
   });
 
   test.each([
@@ -76,7 +76,7 @@ describe('counts', () => {
     [101, 'будет удалена 101 фраза.'],
   ])('the Russian verb agrees with %d', (count, expected) => {
     expect(
-      messagesFor('ru').counted('deleteCollectionWarning', count),
+      messagesFor('ru').plural('deleteCollectionWarning', count),
     ).toContain(expected);
   });
 });

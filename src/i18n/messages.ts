@@ -4,7 +4,7 @@ import {
   type LanguagePair,
 } from '@/phrasebook/languages';
 
-import type { CountedKey, Placeholders, PluralForm, TextKey } from './Catalog';
+import type { PluralKey, Placeholders, PluralForm, TextKey } from './Catalog';
 import { directionOf } from './direction';
 import { type Locale, LOCALES } from './locales';
 
@@ -49,9 +49,9 @@ export function messagesFor(locale: Locale) {
     /** A language's name inside a sentence. */
     languageName: (lang: LangCode): string => catalog.languages[lang],
 
-    counted(key: CountedKey, count: number): string {
-      const forms: Partial<Record<PluralForm, string>> = catalog.counted[key];
-      return fill(forms[pluralForm(count)] ?? catalog.counted[key].other, {
+    plural(key: PluralKey, count: number): string {
+      const forms: Partial<Record<PluralForm, string>> = catalog.plural[key];
+      return fill(forms[pluralForm(count)] ?? catalog.plural[key].other, {
         count,
       });
     },

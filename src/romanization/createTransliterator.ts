@@ -1,6 +1,5 @@
 import type { LangCode } from '@/phrasebook/languages';
 
-import type { SystemLanguage } from '../../modules/system-language';
 import { joinWords } from './joinWords';
 import { joinJapaneseTokens } from './languages/japaneseTokens';
 import { latinPunctuation } from './latinPunctuation';
@@ -9,6 +8,7 @@ import { plainText } from './plainText';
 import type { ScriptRule } from './ScriptRule';
 import { SCRIPT_RULES } from './scriptRules';
 import type { Transliterator } from './Transliterator';
+import type { SystemLanguage } from '../../modules/system-language';
 
 type Device = Pick<SystemLanguage, 'transliterate' | 'tokenizeJapanese'>;
 

@@ -1,11 +1,11 @@
-import type { Answer } from '@/phrasebook/draft/field';
 import {
   ANSWER_TIME_LIMIT_MS,
-  createLatestRequest,
-} from '@/phrasebook/latestRequest';
+  createDebouncedRequest,
+} from '@/phrasebook/debouncedRequest';
+import type { Answer } from '@/phrasebook/draft/field';
 import { cleanText, isTooLong } from '@/phrasebook/phraseText';
 import type { ReadingSide } from '@/phrasebook/readingSide';
-import { withinTime } from '@/phrasebook/withinTime';
+import { withTimeout } from '@/phrasebook/withTimeout';
 
 import { toPinyin } from './pinyin/toPinyin';
 import type { Transliterator } from './Transliterator';
@@ -23,12 +23,12 @@ export function createReadingSuggester(
     const reading = cleanText(
       isPinyin
         ? toPinyin(text, lang)
-        : await withinTime(ANSWER_TIME_LIMIT_MS, () =>
+        : await withTimeout(ANSWER_TIME_LIMIT_MS, () =>
             transliterator.transliterate(text, lang),
           ),
     );
     return reading === text ? '' : reading;
   }
 
-  return createLatestRequest(isPinyin ? 0 : DEVICE_PAUSE_MS, read, onAnswer);
+  return createDebouncedRequest(isPinyin ? 0 : DEVICE_PAUSE_MS, read, onAnswer);
 }

@@ -1,4 +1,4 @@
-import { systemLanguage } from '../../modules/system-language';
 import { createTransliterator } from './createTransliterator';
+import { systemLanguage } from '../../modules/system-language';
 
 export const systemTransliterator = createTransliterator(systemLanguage);

@@ -1,6 +1,6 @@
-import { withinTime } from '@/phrasebook/withinTime';
+import { withTimeout } from '@/phrasebook/withTimeout';
 
-import type { Narrator, Voice } from './Narrator';
+import type { SpeechEngine, Voice } from './SpeechEngine';
 
 const TIMEOUT_MS = 3000;
 const RETRY_PAUSE_MS = 300;
@@ -10,7 +10,7 @@ export type Voices = readonly Voice[] | 'unknown';
 
 /** Returns the way to ask the device. `onVoices` also hears an answer that comes late. */
 export function createVoiceList(
-  narrator: Pick<Narrator, 'voices'>,
+  speechEngine: Pick<SpeechEngine, 'voices'>,
   onVoices: (voices: Voices) => void,
 ) {
   let known: Voices = 'unknown';
@@ -18,10 +18,10 @@ export function createVoiceList(
 
   // An engine that is still starting answers with nothing, or fails.
   async function askDevice() {
-    known = await narrator.voices().catch(() => known);
+    known = await speechEngine.voices().catch(() => known);
     if (known === 'unknown' || known.length === 0) {
       await new Promise(resume => setTimeout(resume, RETRY_PAUSE_MS));
-      known = await narrator.voices();
+      known = await speechEngine.voices();
     }
     onVoices(known);
     return known;
@@ -29,7 +29,7 @@ export function createVoiceList(
 
   // One call at a time: in a browser, a second leaves the first hanging.
   return () =>
-    (reading ??= withinTime(TIMEOUT_MS, askDevice)
+    (reading ??= withTimeout(TIMEOUT_MS, askDevice)
       .catch(() => {
         onVoices(known);
         return known;

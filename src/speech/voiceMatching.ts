@@ -1,6 +1,6 @@
 import { LANGUAGES, type LangCode } from '@/phrasebook/languages';
 
-import type { Voice } from './Narrator';
+import type { Voice } from './SpeechEngine';
 
 /** Three-letter codes from Android browsers, and Java's old one for Indonesian. */
 const LANGUAGE_ALIASES: Record<string, string> = {

@@ -3,7 +3,7 @@ import { LocaleProvider } from 'expo-router';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { I18nManager, Platform, StyleSheet } from 'react-native';
 
-import { Directed } from '@/components/layout/Directed';
+import { DirectionView } from '@/components/layout/DirectionView';
 import { interfaceLocaleFor } from '@/i18n/localeChoice';
 import { messagesFor } from '@/i18n/messages';
 import { MessagesContext } from '@/i18n/useMessages';
@@ -16,7 +16,7 @@ export function InterfaceLanguage({ children }: { children: ReactNode }) {
   const { direction } = messages;
 
   useEffect(() => {
-    // Takes effect a launch late, and only on native views; Directed does the rest.
+    // Takes effect a launch late, and only on native views; DirectionView does the rest.
     I18nManager.allowRTL(messages.direction === 'rtl');
     if (Platform.OS === 'web') {
       document.documentElement.lang = messages.locale;
@@ -27,9 +27,9 @@ export function InterfaceLanguage({ children }: { children: ReactNode }) {
   return (
     <MessagesContext value={messages}>
       <LocaleProvider direction={direction}>
-        <Directed direction={direction} style={styles.fill}>
+        <DirectionView direction={direction} style={styles.fill}>
           {children}
-        </Directed>
+        </DirectionView>
       </LocaleProvider>
     </MessagesContext>
   );

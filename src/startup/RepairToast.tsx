@@ -5,12 +5,12 @@ import { useApp } from '@/hooks/useApp';
 import { useMessages } from '@/i18n/useMessages';
 
 export function RepairToast() {
-  const { t, counted } = useMessages();
+  const { t, plural } = useMessages();
   const { repair } = useApp();
   const report = useStore(repair, state => state.report);
   if (!report) return null;
 
-  const phrases = counted('phraseCount', report.phraseCount);
+  const phrases = plural('phraseCount', report.phraseCount);
   const lines = [
     t(report.isWhole ? 'recoveredAll' : 'recoveredSome', { phrases }),
     ...(report.isReadOnly ? [t('noRoomToRepair')] : []),

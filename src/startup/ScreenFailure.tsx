@@ -1,7 +1,7 @@
 import { type ErrorBoundaryProps, useRouter } from 'expo-router';
 
-import { ActionButton } from '@/components/ui/ActionButton';
-import { BlankSlate } from '@/components/ui/BlankSlate';
+import { Button } from '@/components/ui/Button';
+import { CenteredMessage } from '@/components/ui/CenteredMessage';
 import { useMessages } from '@/i18n/useMessages';
 import { paths } from '@/navigation/paths';
 
@@ -10,13 +10,13 @@ export function ScreenFailure({ retry }: ErrorBoundaryProps) {
   const { t } = useMessages();
   const router = useRouter();
   return (
-    <BlankSlate text={t('screenFailed')} detail={t('screenFailedDetail')}>
-      <ActionButton label={t('retry')} onPress={retry} />
-      <ActionButton
+    <CenteredMessage text={t('screenFailed')} detail={t('screenFailedDetail')}>
+      <Button label={t('retry')} onPress={retry} />
+      <Button
         kind="plain"
         label={t('backToCollections')}
         onPress={() => router.dismissTo(paths.collections)}
       />
-    </BlankSlate>
+    </CenteredMessage>
   );
 }

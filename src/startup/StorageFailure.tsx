@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 
 import { pickBackup } from '@/backup/backups';
-import { ActionButton } from '@/components/ui/ActionButton';
-import { BlankSlate } from '@/components/ui/BlankSlate';
+import { Button } from '@/components/ui/Button';
+import { CenteredMessage } from '@/components/ui/CenteredMessage';
 import { Notice } from '@/components/ui/Notice';
 import { openStorage } from '@/db/openStorage';
 import { repairStorage, startAfresh } from '@/db/repair/repairStorage';
@@ -40,35 +40,35 @@ export function StorageFailure({ failure, onTry }: StorageFailureProps) {
   }
 
   return (
-    <BlankSlate text={t('openFailed')} detail={t(DETAILS[failure])}>
+    <CenteredMessage text={t('openFailed')} detail={t(DETAILS[failure])}>
       {failure === 'unreadable' && (
         <>
-          <ActionButton
+          <Button
             testID="restore-backup"
             label={t('restoreBackup')}
             onPress={restore}
           />
           {problem !== null && <Notice tone="error" text={problem} />}
-          <ActionButton
+          <Button
             kind="plain"
             label={t('startAfresh')}
             onPress={() => onTry(() => startAfresh(device, []))}
           />
         </>
       )}
-      <ActionButton
+      <Button
         kind={failure === 'unreadable' ? 'plain' : 'main'}
         label={t('retry')}
         onPress={() => onTry(openStorage)}
       />
       {failure === 'misnumbered' && (
-        <ActionButton
+        <Button
           testID="repair"
           kind="plain"
           label={t('repairInstead')}
           onPress={() => onTry(repairStorage)}
         />
       )}
-    </BlankSlate>
+    </CenteredMessage>
   );
 }

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { Waiting } from '@/components/ui/Waiting';
+import { DelayedSpinner } from '@/components/ui/DelayedSpinner';
 import { openStorage } from '@/db/openStorage';
-import { type RunningApp, RunningAppContext } from '@/hooks/useApp';
+import { type AppServices, AppServicesContext } from '@/hooks/useApp';
 
 import { device } from './device';
 import { type Opener, startApp, type StartFailure } from './startApp';
@@ -10,7 +10,7 @@ import { StorageFailure } from './StorageFailure';
 
 /** Shows its children once storage is open, or says why it is not. */
 export function StorageGate({ children }: { children: ReactNode }) {
-  const [outcome, setOutcome] = useState<RunningApp | StartFailure | null>(
+  const [outcome, setOutcome] = useState<AppServices | StartFailure | null>(
     null,
   );
   const [attempt, setAttempt] = useState<{ open: Opener }>({
@@ -22,9 +22,9 @@ export function StorageGate({ children }: { children: ReactNode }) {
     return () => void starting.then(storage => storage?.close());
   }, [attempt]);
 
-  if (outcome === null) return <Waiting />;
+  if (outcome === null) return <DelayedSpinner />;
   if (typeof outcome !== 'string') {
-    return <RunningAppContext value={outcome}>{children}</RunningAppContext>;
+    return <AppServicesContext value={outcome}>{children}</AppServicesContext>;
   }
   return (
     <StorageFailure

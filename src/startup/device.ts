@@ -3,7 +3,7 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { systemFilePicker } from '@/backup/systemFilePicker';
 import { systemTransliterator } from '@/romanization/systemTransliterator';
-import { systemNarrator } from '@/speech/systemNarrator';
+import { systemSpeechEngine } from '@/speech/systemSpeechEngine';
 import { systemTranslator } from '@/translation/systemTranslator';
 
 import type { Device } from './startApp';
@@ -17,6 +17,6 @@ export const device: Device = {
   randomBytes: count => getRandomValues(new Uint8Array(count)),
   translator: systemTranslator,
   transliterator: systemTransliterator,
-  narrator: systemNarrator,
+  speechEngine: systemSpeechEngine,
   filePicker: systemFilePicker,
 };

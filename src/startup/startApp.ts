@@ -2,12 +2,12 @@ import type { FilePicker } from '@/backup/FilePicker';
 import type { StorageDevice } from '@/db/Connection';
 import { openStorage, type Storage } from '@/db/openStorage';
 import { type RepairOutcome, repairStorage } from '@/db/repair/repairStorage';
-import type { RunningApp } from '@/hooks/useApp';
+import type { AppServices } from '@/hooks/useApp';
 import { launchTarget } from '@/navigation/launchTarget';
 import type { Transliterator } from '@/romanization/Transliterator';
-import type { Narrator } from '@/speech/Narrator';
+import type { SpeechEngine } from '@/speech/SpeechEngine';
+import { createCollectionRegistry } from '@/stores/collectionRegistry';
 import type { CollectionStore } from '@/stores/collectionStore';
-import { createLibrary } from '@/stores/library';
 import { createRepairStore } from '@/stores/repairStore';
 import { createSpeechRateStore } from '@/stores/speechRateStore';
 import { createSpeechStore } from '@/stores/speechStore';
@@ -19,7 +19,7 @@ const PATIENCE = { tries: 7, pauseMs: 400 };
 export interface Device extends StorageDevice {
   translator: Translator;
   transliterator: Transliterator;
-  narrator: Narrator;
+  speechEngine: SpeechEngine;
   filePicker: FilePicker;
 }
 
@@ -28,7 +28,7 @@ export type StartFailure = Exclude<RepairOutcome, Storage>;
 /** A way to get storage: as it is, repaired, or afresh. */
 export type Opener = (device: Device) => Promise<RepairOutcome>;
 
-type Show = (outcome: RunningApp | StartFailure | null) => void;
+type Show = (outcome: AppServices | StartFailure | null) => void;
 
 /**
  * Shows the app as soon as it can be read. If the file then proves damaged, it
@@ -68,17 +68,18 @@ async function run(device: Device, storage: Storage, show: Show) {
     if (lastCollectionId === null) await expectSound(storage);
     const hasCollections =
       lastCollectionId !== null || !(await storage.collections.isEmpty());
-    const library = createLibrary(storage, lastCollectionId);
+    const registry = createCollectionRegistry(storage, lastCollectionId);
     // Read while the first screens mount, so that the list opens with its rows.
     const rowsRead =
-      lastCollectionId !== null && firstRows(library.storeOf(lastCollectionId));
+      lastCollectionId !== null &&
+      firstRows(registry.storeOf(lastCollectionId));
     show({
       launchTarget: launchTarget(hasCollections, lastCollectionId),
-      library,
+      registry,
       repair: await createRepairStore(storage, unseenRepair),
       speechRate: createSpeechRateStore(storage, speechRate),
       toasts: createToastStore(),
-      speech: createSpeechStore(device.narrator),
+      speech: createSpeechStore(device.speechEngine),
       translator: device.translator,
       transliterator: device.transliterator,
       filePicker: device.filePicker,

@@ -124,15 +124,15 @@ describe('loading', () => {
   });
 
   test('an unknown collection is missing, and takes no phrase', async () => {
-    const store = (await openBook()).library.storeOf('unknown');
+    const store = (await openBook()).registry.storeOf('unknown');
     await store.load();
     expect(store.getState().status).toBe('missing');
     await expect(store.add(phrase('A'))).rejects.toThrow('not open');
   });
 
   test('a collection deleted while it loads stays missing', async () => {
-    const { store, library, id } = await openBook({ labels: labelled(600) });
-    await Promise.all([store.load(), library.remove(id)]);
+    const { store, registry, id } = await openBook({ labels: labelled(600) });
+    await Promise.all([store.load(), registry.remove(id)]);
     expect(store.getState().status).toBe('missing');
   });
 });

@@ -135,7 +135,7 @@ test('a failed write keeps the input, and the next Save stores it once', async (
 
 test.each([
   ['phrase', book => book.store.remove(book.idOf('a'))],
-  ['collection', book => book.library.remove(book.id)],
+  ['collection', book => book.registry.remove(book.id)],
 ])('saving does not report success once the %s is gone', async (_, remove) => {
   const editor = await startEditing({ saved: phrase('a') });
   await remove(editor.book);

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand';
 
 import type { LangCode } from '@/phrasebook/languages';
-import { withinTime } from '@/phrasebook/withinTime';
-import type { Narrator } from '@/speech/Narrator';
+import { withTimeout } from '@/phrasebook/withTimeout';
+import type { SpeechEngine } from '@/speech/SpeechEngine';
 import { createVoiceList, type Voices } from '@/speech/voiceList';
 import { chooseVoice } from '@/speech/voiceMatching';
 
@@ -31,17 +31,17 @@ interface SpeechState {
 
 export type SpeechStore = ReturnType<typeof createSpeechStore>;
 
-export function createSpeechStore(narrator: Narrator) {
+export function createSpeechStore(speechEngine: SpeechEngine) {
   const store = createStore<SpeechState>(() => ({
     playingId: null,
     voices: null,
   }));
-  const readVoices = createVoiceList(narrator, voices =>
+  const readVoices = createVoiceList(speechEngine, voices =>
     store.setState({ voices }),
   );
   let current: Play | null = null;
 
-  const silence = () => narrator.stop().catch(() => {});
+  const silence = () => speechEngine.stop().catch(() => {});
 
   function replaceCurrent(outcome: SpeechOutcome, next: Play | null) {
     current?.resolve(outcome);
@@ -61,7 +61,7 @@ export function createSpeechStore(narrator: Narrator) {
   }
 
   async function perform(play: Play): Promise<SpeechOutcome> {
-    await withinTime(START_TIMEOUT_MS, silence);
+    await withTimeout(START_TIMEOUT_MS, silence);
     const voiceIn = (voices: Voices | null) =>
       voices && voices !== 'unknown' && chooseVoice(voices, play.lang);
     const voice =
@@ -77,12 +77,12 @@ export function createSpeechStore(narrator: Narrator) {
     return new Promise((resolve, reject) => {
       const startOrEnd = () =>
         new Promise<void>(onStart => {
-          narrator
+          speechEngine
             .speak({ text, voice, rate, onStart })
             .then(resolve, reject)
             .finally(onStart);
         });
-      withinTime(START_TIMEOUT_MS, startOrEnd).catch(reject);
+      withTimeout(START_TIMEOUT_MS, startOrEnd).catch(reject);
     });
   }
 

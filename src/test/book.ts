@@ -1,4 +1,4 @@
-import { createLibrary } from '@/stores/library';
+import { createCollectionRegistry } from '@/stores/collectionRegistry';
 
 import { createSqliteDevice } from './nodeSqlite';
 import { openOrThrow } from './openOrThrow';
@@ -23,11 +23,11 @@ export const labelled = count =>
 export async function openBook({ path, pair = EN_ES, labels = [] } = {}) {
   const device = createSqliteDevice(path);
   const storage = await openOrThrow(device);
-  const library = createLibrary(storage);
-  const id = await library.findOrCreate(pair);
+  const registry = createCollectionRegistry(storage);
+  const id = await registry.findOrCreate(pair);
   for (const label of labels) await storage.phrases.add(id, phrase(label));
 
-  const store = library.storeOf(id);
+  const store = registry.storeOf(id);
   const file = device.file();
   const rows = () =>
     file
@@ -40,7 +40,7 @@ export async function openBook({ path, pair = EN_ES, labels = [] } = {}) {
     file.prepare('SELECT id FROM phrases WHERE source_text = ?').get(label).id;
 
   return {
-    ...{ device, storage, library, id, store, file, rows, idOf },
+    ...{ device, storage, registry, id, store, file, rows, idOf },
     shown: () => store.getState().phrases.map(row => row.sourceText),
     stored: () => rows().map(row => row.source_text),
     sortIndexes: () => rows().map(row => row.sort_index),

@@ -80,8 +80,8 @@ export async function launchOn(path, open = openStorage, arrange = () => {}) {
   if (!storage) return { failure: app, phrases: [] };
 
   const phrases = [];
-  for (const { id, secondLang } of await app.library.list()) {
-    const store = app.library.storeOf(id);
+  for (const { id, secondLang } of await app.registry.list()) {
+    const store = app.registry.storeOf(id);
     await store.load();
     expect(store.getState().status).toBe('complete');
     phrases.push(

@@ -16,7 +16,7 @@ import { failStatement, scratchPaths, select } from './databaseFile';
 import { createSqliteDevice } from './nodeSqlite';
 import { seed } from './seed';
 import { createFilePickerStandIn } from './standIns/filePicker';
-import { createNarratorStandIn } from './standIns/narrator';
+import { createSpeechEngineStandIn } from './standIns/speechEngine';
 import { createTranslatorStandIn } from './standIns/translator';
 import { createTransliteratorStandIn } from './standIns/transliterator';
 
@@ -53,7 +53,7 @@ export async function launchApp({
   const standIns = {
     translator: createTranslatorStandIn(pairs, answers),
     transliterator: createTransliteratorStandIn(),
-    narrator: createNarratorStandIn(voices),
+    speechEngine: createSpeechEngineStandIn(voices),
     filePicker: createFilePickerStandIn(),
   };
   Object.assign(device, sqlite, standIns);

@@ -14,7 +14,7 @@ export const size = {
   dialogWidth: 400,
 } as const;
 
-export const glyph = {
+export const iconSize = {
   status: 16,
   row: 18,
   card: 20,

@@ -3,8 +3,8 @@ export const palette = {
   onBlue: '#FFFFFF',
   page: '#FFFFFF',
   card: '#EAEEF5',
-  ink: '#1A1A1A',
-  quietInk: '#545454',
+  text: '#1A1A1A',
+  secondaryText: '#545454',
   outline: '#C3C9D5',
   // Dark enough for text on a card, which the usual #DC2626 is not.
   danger: '#B91C1C',

@@ -1,6 +1,6 @@
+import { ANSWER_TIME_LIMIT_MS } from '@/phrasebook/debouncedRequest';
 import type { LanguagePair } from '@/phrasebook/languages';
-import { ANSWER_TIME_LIMIT_MS } from '@/phrasebook/latestRequest';
-import { withinTime } from '@/phrasebook/withinTime';
+import { withTimeout } from '@/phrasebook/withTimeout';
 
 import type { Availability, Translator } from './Translator';
 
@@ -31,7 +31,7 @@ export function createPackWatcher(
   }
 
   async function askDevice() {
-    const answer = await withinTime(ANSWER_TIME_LIMIT_MS, () =>
+    const answer = await withTimeout(ANSWER_TIME_LIMIT_MS, () =>
       translator.availability(firstLang, secondLang),
     ).catch(() => known);
     checking = null;

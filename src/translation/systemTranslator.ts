@@ -1,5 +1,5 @@
-import { systemLanguage } from '../../modules/system-language';
 import type { Translator } from './Translator';
+import { systemLanguage } from '../../modules/system-language';
 
 const withoutNativeModule: Translator = {
   availability: async () => 'unsupported',

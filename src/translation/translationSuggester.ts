@@ -1,11 +1,11 @@
-import type { Answer } from '@/phrasebook/draft/field';
-import type { LanguagePair } from '@/phrasebook/languages';
 import {
   ANSWER_TIME_LIMIT_MS,
-  createLatestRequest,
-} from '@/phrasebook/latestRequest';
+  createDebouncedRequest,
+} from '@/phrasebook/debouncedRequest';
+import type { Answer } from '@/phrasebook/draft/field';
+import type { LanguagePair } from '@/phrasebook/languages';
 import { cleanText, fitsField } from '@/phrasebook/phraseText';
-import { withinTime } from '@/phrasebook/withinTime';
+import { withTimeout } from '@/phrasebook/withTimeout';
 
 import type { PackWatcher } from './packWatcher';
 import type { Translator } from './Translator';
@@ -21,7 +21,7 @@ export function createTranslationSuggester(
 ) {
   async function translate(text: string): Promise<string> {
     if (!fitsField(text) || !(await pack.isInstalled())) return '';
-    const translation = await withinTime(ANSWER_TIME_LIMIT_MS, () =>
+    const translation = await withTimeout(ANSWER_TIME_LIMIT_MS, () =>
       translator.translate(text, firstLang, secondLang),
     ).then(cleanText, () => '');
     // The pack may have been removed since it was last seen.
@@ -29,5 +29,5 @@ export function createTranslationSuggester(
     return translation;
   }
 
-  return createLatestRequest(TYPING_PAUSE_MS, translate, onAnswer);
+  return createDebouncedRequest(TYPING_PAUSE_MS, translate, onAnswer);
 }

@@ -5,16 +5,16 @@ import { useMessages } from '@/i18n/useMessages';
 import { MAX_BAR_TEXT_SCALE, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
-import { GlyphButton } from '../ui/GlyphButton';
-import { useChevrons } from '../ui/useChevrons';
-import { Wording } from '../ui/Wording';
 import { StatusBarStyle } from './StatusBarStyle';
 import { useInsets } from './useInsets';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+import { useChevrons } from '../ui/useChevrons';
 
 const TONES = {
-  home: { fill: palette.blue, rule: palette.blue, ink: palette.onBlue },
-  inner: { fill: palette.card, rule: palette.outline, ink: palette.ink },
-  work: { fill: palette.page, rule: palette.outline, ink: palette.ink },
+  home: { fill: palette.blue, rule: palette.blue, color: palette.onBlue },
+  inner: { fill: palette.card, rule: palette.outline, color: palette.text },
+  work: { fill: palette.page, rule: palette.outline, color: palette.text },
 };
 
 export interface TitleBarProps {
@@ -33,7 +33,7 @@ export function TitleBar(props: TitleBarProps) {
   const { t } = useMessages();
   const { Back } = useChevrons();
   const { top, side } = useInsets();
-  const { fill, rule, ink } = TONES[tone];
+  const { fill, rule, color } = TONES[tone];
 
   return (
     <View
@@ -46,26 +46,26 @@ export function TitleBar(props: TitleBarProps) {
       <StatusBarStyle style={tone === 'home' ? 'light' : 'dark'} />
       <View style={styles.slot}>
         {onBack ? (
-          <GlyphButton
+          <IconButton
             icon={Back}
             label={t('back')}
-            color={ink}
+            color={color}
             onPress={onBack}
           />
         ) : (
           atStart
         )}
       </View>
-      <Wording
+      <AppText
         role="heading"
         aria-label={spokenTitle}
         variant="title"
-        color={ink}
+        color={color}
         maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
         style={[styles.title, tone === 'home' && styles.centred]}
       >
         {title}
-      </Wording>
+      </AppText>
       {atEnd ?? (tone === 'home' && <View style={styles.slot} />)}
     </View>
   );

@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
-import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import { Button } from './Button';
 import { Dialog } from './Dialog';
-import { Wording } from './Wording';
 
 interface ConfirmDialogProps {
   title: string;
@@ -24,18 +24,18 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
         contentContainerStyle={styles.body}
         keyboardShouldPersistTaps="always"
       >
-        <Wording role="heading" variant="title">
+        <AppText role="heading" variant="title">
           {props.title}
-        </Wording>
-        <Wording color={palette.quietInk}>{props.detail}</Wording>
+        </AppText>
+        <AppText color={palette.secondaryText}>{props.detail}</AppText>
         <View style={styles.answers}>
-          <ActionButton
+          <Button
             kind="plain"
             label={props.keepLabel}
             onPress={props.onKeep}
             style={styles.answer}
           />
-          <ActionButton
+          <Button
             kind="danger"
             label={props.destroyLabel}
             onPress={props.onDestroy}

@@ -5,10 +5,10 @@ import { useMessages } from '@/i18n/useMessages';
 import { corner, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
-import { Directed } from '../layout/Directed';
+import { DirectionView } from '../layout/DirectionView';
+import { useInsets } from '../layout/useInsets';
 import { recordTap } from '../presses/taps';
 import { touchOf } from '../presses/touchOf';
-import { useInsets } from '../layout/useInsets';
 
 interface DialogProps {
   label: string;
@@ -29,7 +29,7 @@ export function Dialog({ label, onDismiss, children }: DialogProps) {
       aria-label={label}
       onRequestClose={onDismiss}
     >
-      <Directed
+      <DirectionView
         direction={direction}
         style={[
           styles.centre,
@@ -52,7 +52,7 @@ export function Dialog({ label, onDismiss, children }: DialogProps) {
         <View style={styles.sheet} onAccessibilityEscape={onDismiss}>
           {children}
         </View>
-      </Directed>
+      </DirectionView>
     </Modal>
   );
 }

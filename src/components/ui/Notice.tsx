@@ -3,14 +3,14 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { glyph, space } from '@/theme/metrics';
+import { iconSize, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
+import { AppText } from './AppText';
 import { useAnnouncement } from './useAnnouncement';
-import { Wording } from './Wording';
 
 const TONES = {
-  info: { Icon: Info, color: palette.quietInk },
+  info: { Icon: Info, color: palette.secondaryText },
   warning: { Icon: TriangleAlert, color: palette.warning },
   error: { Icon: CircleAlert, color: palette.danger },
 };
@@ -27,16 +27,16 @@ export function Notice({ text, tone = 'info', style }: NoticeProps) {
   return (
     <View style={[styles.row, style]}>
       <View>
-        <Icon size={glyph.status} color={color} />
+        <Icon size={iconSize.status} color={color} />
       </View>
-      <Wording
+      <AppText
         {...announced}
         variant="detail"
         color={color}
         style={styles.text}
       >
         {text}
-      </Wording>
+      </AppText>
     </View>
   );
 }

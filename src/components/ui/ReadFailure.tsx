@@ -1,13 +1,13 @@
 import { useMessages } from '@/i18n/useMessages';
 
-import { ActionButton } from './ActionButton';
-import { BlankSlate } from './BlankSlate';
+import { Button } from './Button';
+import { CenteredMessage } from './CenteredMessage';
 
 export function ReadFailure({ onRetry }: { onRetry(): void }) {
   const { t } = useMessages();
   return (
-    <BlankSlate text={t('readFailed')} detail={t('nothingChanged')}>
-      <ActionButton label={t('retry')} onPress={onRetry} />
-    </BlankSlate>
+    <CenteredMessage text={t('readFailed')} detail={t('nothingChanged')}>
+      <Button label={t('retry')} onPress={onRetry} />
+    </CenteredMessage>
   );
 }

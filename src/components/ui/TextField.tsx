@@ -18,11 +18,11 @@ import { size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 import type { TextVariant } from '@/theme/textStyles';
 
-import { EdgeLabel } from './EdgeLabel';
-import { inputInLanguage } from './inLanguage';
+import { AppText } from './AppText';
+import { FieldLabel } from './FieldLabel';
+import { languageInputProps } from './languageTextProps';
 import { Notice } from './Notice';
 import { surfaces } from './surfaces';
-import { Wording } from './Wording';
 
 // Phones grow a field with its text by themselves.
 const GROWS_IN_BROWSER: object =
@@ -55,7 +55,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const written = inputInLanguage(language, variant);
+  const written = languageInputProps(language, variant);
 
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   useImperativeHandle(ref, () => ({
@@ -69,7 +69,7 @@ export function TextField({
 
   return (
     <View>
-      <EdgeLabel text={label} />
+      <FieldLabel text={label} />
       <View
         style={[
           surfaces.input,
@@ -83,7 +83,7 @@ export function TextField({
           ref={input}
           multiline
           aria-label={label}
-          placeholderTextColor={palette.quietInk}
+          placeholderTextColor={palette.secondaryText}
           style={[
             surfaces.inputText,
             written.style,
@@ -101,12 +101,12 @@ export function TextField({
       {!!counter && (
         <View style={styles.footer}>
           {!!error && <Notice tone="error" text={error} style={styles.error} />}
-          <Wording
+          <AppText
             variant="caption"
-            color={error ? palette.danger : palette.quietInk}
+            color={error ? palette.danger : palette.secondaryText}
           >
             {counter}
-          </Wording>
+          </AppText>
         </View>
       )}
     </View>

@@ -2,13 +2,13 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
 import { useMessages } from '@/i18n/useMessages';
-import { corner, glyph, RAISED_SHADOW, size, space } from '@/theme/metrics';
+import { corner, iconSize, RAISED_SHADOW, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
-import { GlyphButton } from './GlyphButton';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 import { Tappable } from './Tappable';
 import { useAnnouncement } from './useAnnouncement';
-import { Wording } from './Wording';
 import { useInsets } from '../layout/useInsets';
 
 // Above the large view's buttons.
@@ -33,13 +33,13 @@ export function Toast({ text, link, onClose }: ToastProps) {
     >
       <View style={styles.toast}>
         <View style={styles.message}>
-          <Wording
+          <AppText
             {...announced}
             color={palette.onBlue}
             style={link ? styles.textOverLink : styles.textAlone}
           >
             {text}
-          </Wording>
+          </AppText>
           {link && (
             <Tappable
               role="link"
@@ -49,19 +49,19 @@ export function Toast({ text, link, onClose }: ToastProps) {
                 link.onPress();
               }}
             >
-              <Wording
+              <AppText
                 variant="link"
                 color={palette.onBlue}
                 style={styles.linkText}
               >
                 {link.label}
-              </Wording>
+              </AppText>
             </Tappable>
           )}
         </View>
-        <GlyphButton
+        <IconButton
           icon={X}
-          iconSize={glyph.card}
+          size={iconSize.card}
           label={t('close')}
           color={palette.onBlue}
           onPress={onClose}
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     paddingStart: space.l,
     paddingEnd: space.xs,
     borderRadius: corner.card,
-    backgroundColor: palette.ink,
+    backgroundColor: palette.text,
     boxShadow: RAISED_SHADOW,
   },
   message: { flex: 1 },

@@ -31,7 +31,7 @@ export const surfaces = StyleSheet.create({
   inputText: {
     flex: 1,
     minWidth: 0,
-    color: palette.ink,
+    color: palette.text,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

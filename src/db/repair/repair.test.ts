@@ -58,9 +58,9 @@ async function faultsAfter(spoil) {
   const listed = new Set(sourcesOf(first));
   const [doomed, ...others] = first.phrases;
   await doomed?.store.remove(doomed.id);
-  const { library } = first.app;
-  const store = library.storeOf(
-    await library.findOrCreate({ firstLang: 'tr', secondLang: 'vi' }),
+  const { registry } = first.app;
+  const store = registry.storeOf(
+    await registry.findOrCreate({ firstLang: 'tr', secondLang: 'vi' }),
   );
   await store.load();
   await store.add(phrase('Later'));

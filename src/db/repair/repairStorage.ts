@@ -5,6 +5,7 @@ import { isSound, schemaOfVersion } from '../checkFile';
 import { type Connection, IN_MEMORY, type StorageDevice } from '../Connection';
 import { copyIn } from '../copies';
 import { close, openCurrentFile, type OpenFile, openSuccessor } from '../files';
+import { migrate, MIGRATIONS } from '../migrations';
 import {
   idMaker,
   type OpenFailure,
@@ -14,7 +15,6 @@ import {
   whyTooNew,
   WRITING_PRAGMAS,
 } from '../openStorage';
-import { upgrade, UPGRADES } from '../upgrades';
 import { inTransaction } from '../workQueue';
 import { type Salvage, salvage } from './salvage';
 
@@ -32,7 +32,7 @@ async function fill(device: StorageDevice, sql: Connection, from: Salvage) {
 
   await sql.execAsync(WRITING_PRAGMAS);
   await inTransaction(sql, async () => {
-    await upgrade(sql, 0);
+    await migrate(sql, 0);
     await copyIn(sql, collections, idMaker(device));
     await sql.runAsync(
       `UPDATE settings SET speech_rate = ?, unseen_repair = ?,
@@ -79,12 +79,12 @@ export async function repairStorage(
   // What looked like damage may have been a passing fault.
   const needsNoRepair =
     version !== null &&
-    (version > UPGRADES.length
+    (version > MIGRATIONS.length
       ? (await whyTooNew(device, sql)) === 'newer'
       : version === 0 || (await isSound(device, sql, version)));
   const salvaged = needsNoRepair
     ? null
-    : await salvage(sql, await schemaOfVersion(device, UPGRADES.length));
+    : await salvage(sql, await schemaOfVersion(device, MIGRATIONS.length));
   await close(sql);
 
   if (!salvaged) return openStorage(device);

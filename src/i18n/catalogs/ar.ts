@@ -26,7 +26,7 @@ export const ar: Catalog<'zero' | 'one' | 'two' | 'few' | 'many'> = {
     vi: 'الفيتنامية',
   },
 
-  counted: {
+  plural: {
     phraseCount: {
       zero: 'لا توجد عبارات',
       one: 'عبارة واحدة',

@@ -27,7 +27,7 @@ export const bn: Catalog = {
     vi: 'ভিয়েতনামী',
   },
 
-  counted: {
+  plural: {
     phraseCount: {
       other: '{count}টি বাক্যাংশ',
     },

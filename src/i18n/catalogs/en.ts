@@ -25,7 +25,7 @@ export const en = {
     vi: 'Vietnamese',
   },
 
-  counted: {
+  plural: {
     phraseCount: { one: '{count} phrase', other: '{count} phrases' },
     deleteCollectionWarning: {
       one: "This also deletes {count} phrase. It can't be undone.",

@@ -26,7 +26,7 @@ export const es: Catalog<'one' | 'many'> = {
     vi: 'vietnamita',
   },
 
-  counted: {
+  plural: {
     phraseCount: {
       one: '{count} frase',
       many: '{count} de frases',

@@ -26,7 +26,7 @@ export const fr: Catalog<'one' | 'many'> = {
     vi: 'vietnamien',
   },
 
-  counted: {
+  plural: {
     phraseCount: {
       one: '{count}\u00a0phrase',
       many: '{count} de phrases',

@@ -26,7 +26,7 @@ export const hi: Catalog<'one'> = {
     vi: 'वियतनामी',
   },
 
-  counted: {
+  plural: {
     phraseCount: {
       one: '{count} वाक्यांश',
       other: '{count} वाक्यांश',

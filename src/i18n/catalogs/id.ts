@@ -27,7 +27,7 @@ export const id: Catalog = {
     vi: 'Vietnam',
   },
 
-  counted: {
+  plural: {
     phraseCount: {
       other: '{count} frasa',
     },

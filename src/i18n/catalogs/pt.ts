@@ -27,7 +27,7 @@ export const pt: Catalog<'one' | 'many'> = {
     vi: 'vietnamita',
   },
 
-  counted: {
+  plural: {
     phraseCount: {
       one: '{count} frase',
       many: '{count} de frases',

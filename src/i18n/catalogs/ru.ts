@@ -27,7 +27,7 @@ export const ru: Catalog<'one' | 'few' | 'many'> = {
     vi: 'вьетнамский',
   },
 
-  counted: {
+  plural: {
     phraseCount: {
       one: '{count} фраза',
       few: '{count} фразы',

@@ -26,7 +26,7 @@ export const zhHans: Catalog = {
     vi: '越南语',
   },
 
-  counted: {
+  plural: {
     phraseCount: {
       other: '{count} 条短语',
     },

@@ -1,1 +1,1 @@
-export { default } from '@/screens/settings/PreferencesScreen';
+export { default } from '@/screens/settings/SettingsScreen';

@@ -2,9 +2,9 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 
 import { Page } from '@/components/layout/Page';
 import { ScrollingBody } from '@/components/layout/ScrollingBody';
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Wording } from '@/components/ui/Wording';
 import { useMessages } from '@/i18n/useMessages';
 import { palette } from '@/theme/palette';
 
@@ -24,7 +24,7 @@ export default function ChoosePairScreen() {
       onBack={firstRun ? undefined : () => router.back()}
     >
       <ScrollingBody>
-        <Wording color={palette.quietInk}>{t('choosePairIntro')}</Wording>
+        <AppText color={palette.secondaryText}>{t('choosePairIntro')}</AppText>
         <LanguageSelect
           testID="first-language"
           label={t('firstLanguage')}
@@ -41,7 +41,7 @@ export default function ChoosePairScreen() {
         {form.isSameLanguage && (
           <Notice tone="error" text={t('sameLanguage')} />
         )}
-        <ActionButton
+        <Button
           testID="continue"
           label={t('continue')}
           disabled={!form.canContinue}

@@ -2,13 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Dialog } from '@/components/ui/Dialog';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { Tappable } from '@/components/ui/Tappable';
-import { Wording } from '@/components/ui/Wording';
 import { useMessages } from '@/i18n/useMessages';
 import type { LangCode } from '@/phrasebook/languages';
-import { glyph, size, space } from '@/theme/metrics';
+import { iconSize, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 interface LanguageOptionsProps {
@@ -24,13 +24,13 @@ export function LanguageOptions(props: LanguageOptionsProps) {
   return (
     <Dialog label={label} onDismiss={onDismiss}>
       <View style={[styles.row, styles.heading]}>
-        <Wording role="heading" variant="title" style={styles.text}>
+        <AppText role="heading" variant="title" style={styles.text}>
           {label}
-        </Wording>
-        <GlyphButton
+        </AppText>
+        <IconButton
           icon={X}
           label={t('close')}
-          color={palette.ink}
+          color={palette.text}
           onPress={onDismiss}
         />
       </View>
@@ -46,14 +46,14 @@ export function LanguageOptions(props: LanguageOptionsProps) {
               style={[styles.row, isChosen && styles.chosen]}
               onPress={() => onChoose(lang)}
             >
-              <Wording
+              <AppText
                 variant={isChosen ? 'strong' : 'body'}
-                color={isChosen ? palette.blue : palette.ink}
+                color={isChosen ? palette.blue : palette.text}
                 style={styles.text}
               >
                 {languageTitle(lang)}
-              </Wording>
-              {isChosen && <Check size={glyph.card} color={palette.blue} />}
+              </AppText>
+              {isChosen && <Check size={iconSize.card} color={palette.blue} />}
             </Tappable>
           );
         })}

@@ -2,13 +2,13 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EdgeLabel } from '@/components/ui/EdgeLabel';
+import { AppText } from '@/components/ui/AppText';
+import { FieldLabel } from '@/components/ui/FieldLabel';
 import { surfaces } from '@/components/ui/surfaces';
 import { Tappable } from '@/components/ui/Tappable';
-import { Wording } from '@/components/ui/Wording';
 import { useMessages } from '@/i18n/useMessages';
 import type { LangCode } from '@/phrasebook/languages';
-import { glyph, space } from '@/theme/metrics';
+import { iconSize, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 import { LanguageOptions } from './LanguageOptions';
@@ -29,20 +29,20 @@ export function LanguageSelect(props: LanguageSelectProps) {
 
   return (
     <View>
-      <EdgeLabel text={label} />
+      <FieldLabel text={label} />
       <Tappable
         testID={testID}
         aria-label={`${label}: ${shown}`}
         style={[surfaces.input, styles.box, isInvalid && surfaces.invalid]}
         onPress={() => setIsOpen(true)}
       >
-        <Wording
-          color={value ? palette.ink : palette.quietInk}
+        <AppText
+          color={value ? palette.text : palette.secondaryText}
           style={styles.value}
         >
           {shown}
-        </Wording>
-        <ChevronDown size={glyph.card} color={palette.quietInk} />
+        </AppText>
+        <ChevronDown size={iconSize.card} color={palette.secondaryText} />
       </Tappable>
       {isOpen && (
         <LanguageOptions

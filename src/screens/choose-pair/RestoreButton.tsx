@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 
-import { ActionButton } from '@/components/ui/ActionButton';
+import { Button } from '@/components/ui/Button';
 import { useBackups } from '@/hooks/useBackups';
 import { useMessages } from '@/i18n/useMessages';
 import { paths } from '@/navigation/paths';
@@ -11,7 +11,7 @@ export function RestoreButton() {
   const router = useRouter();
   const { busyWith, restore } = useBackups();
   return (
-    <ActionButton
+    <Button
       testID="restore-backup"
       kind="plain"
       label={t('restoreBackup')}

@@ -9,7 +9,7 @@ import { paths } from '@/navigation/paths';
 import type { LangCode } from '@/phrasebook/languages';
 
 export function useChoosePair() {
-  const { library } = useApp();
+  const { registry } = useApp();
   const router = useRouter();
   const write = useWrite();
   const [firstLang, setFirstLang] = useState(() =>
@@ -23,7 +23,7 @@ export function useChoosePair() {
   function openPair() {
     if (!pair) return;
     const open = (id: string) => router.replace(paths.phraseList(id));
-    write(library.findOrCreate(pair).then(open));
+    write(registry.findOrCreate(pair).then(open));
   }
 
   return {

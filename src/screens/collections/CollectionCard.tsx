@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { browserKeys } from '@/components/ui/browserKeys';
 import { surfaces } from '@/components/ui/surfaces';
 import { Tappable } from '@/components/ui/Tappable';
 import { useChevrons } from '@/components/ui/useChevrons';
-import { Wording } from '@/components/ui/Wording';
 import { useMessages } from '@/i18n/useMessages';
 import type { CountedCollection } from '@/phrasebook/model';
-import { glyph, space } from '@/theme/metrics';
+import { iconSize, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 import { SwipeToDelete } from './SwipeToDelete';
@@ -20,9 +20,9 @@ interface CollectionCardProps {
 
 export function CollectionCard(props: CollectionCardProps) {
   const { collection, onOpen, onAskToDelete } = props;
-  const { t, counted, pairName } = useMessages();
+  const { t, plural, pairName } = useMessages();
   const { Onward } = useChevrons();
-  const count = counted('phraseCount', collection.phraseCount);
+  const count = plural('phraseCount', collection.phraseCount);
 
   return (
     <SwipeToDelete onSwipe={onAskToDelete}>
@@ -40,12 +40,12 @@ export function CollectionCard(props: CollectionCardProps) {
         pressedStyle={surfaces.focused}
       >
         <View style={styles.text}>
-          <Wording variant="strong">{pairName(collection)}</Wording>
-          <Wording variant="detail" color={palette.quietInk}>
+          <AppText variant="strong">{pairName(collection)}</AppText>
+          <AppText variant="detail" color={palette.secondaryText}>
             {count}
-          </Wording>
+          </AppText>
         </View>
-        <Onward size={glyph.card} color={palette.quietInk} />
+        <Onward size={iconSize.card} color={palette.secondaryText} />
       </Tappable>
     </SwipeToDelete>
   );

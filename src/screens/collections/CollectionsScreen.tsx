@@ -5,21 +5,21 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Page } from '@/components/layout/Page';
 import { useScrollingColumn } from '@/components/layout/ScrollingBody';
-import { ActionButton } from '@/components/ui/ActionButton';
-import { BlankSlate } from '@/components/ui/BlankSlate';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { CenteredMessage } from '@/components/ui/CenteredMessage';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DelayedSpinner } from '@/components/ui/DelayedSpinner';
 import { ReadFailure } from '@/components/ui/ReadFailure';
-import { Waiting } from '@/components/ui/Waiting';
-import { Wording } from '@/components/ui/Wording';
 import { useMessages } from '@/i18n/useMessages';
 import { paths } from '@/navigation/paths';
 import type { CountedCollection } from '@/phrasebook/model';
 import { space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
-import { SettingsGear } from '../settings/SettingsGear';
 import { CollectionCard } from './CollectionCard';
 import { useCollections } from './useCollections';
+import { SettingsGear } from '../settings/SettingsGear';
 
 export default function CollectionsScreen() {
   const { t } = useMessages();
@@ -31,17 +31,19 @@ export default function CollectionsScreen() {
 }
 
 function CollectionsBody() {
-  const { t, counted, pairName } = useMessages();
+  const { t, plural, pairName } = useMessages();
   const router = useRouter();
   const column = useScrollingColumn();
   const { collections, reload, remove } = useCollections();
-  const [doomed, setDoomed] = useState<CountedCollection | null>(null);
+  const [pendingDelete, setPendingDelete] = useState<CountedCollection | null>(
+    null,
+  );
 
-  if (collections === 'loading') return <Waiting />;
+  if (collections === 'loading') return <DelayedSpinner />;
   if (collections === 'failed') return <ReadFailure onRetry={reload} />;
 
   const newPair = (
-    <ActionButton
+    <Button
       testID="new-pair"
       icon={Plus}
       label={t('newPair')}
@@ -49,7 +51,9 @@ function CollectionsBody() {
     />
   );
   if (collections.length === 0) {
-    return <BlankSlate text={t('noCollections')}>{newPair}</BlankSlate>;
+    return (
+      <CenteredMessage text={t('noCollections')}>{newPair}</CenteredMessage>
+    );
   }
 
   return (
@@ -60,35 +64,35 @@ function CollectionsBody() {
           <CollectionCard
             collection={item}
             onOpen={() => router.navigate(paths.phraseList(item.id))}
-            onAskToDelete={() => setDoomed(item)}
+            onAskToDelete={() => setPendingDelete(item)}
           />
         )}
         ItemSeparatorComponent={Gap}
         ListFooterComponent={
           <View style={styles.footer}>
             {newPair}
-            <Wording
+            <AppText
               variant="detail"
-              color={palette.quietInk}
+              color={palette.secondaryText}
               style={styles.hint}
             >
               {t('deleteCollectionHint')}
-            </Wording>
+            </AppText>
           </View>
         }
         windowSize={3}
         contentContainerStyle={column}
       />
-      {doomed && (
+      {pendingDelete && (
         <ConfirmDialog
-          title={t('deleteCollectionTitle', { pair: pairName(doomed) })}
-          detail={counted('deleteCollectionWarning', doomed.phraseCount)}
+          title={t('deleteCollectionTitle', { pair: pairName(pendingDelete) })}
+          detail={plural('deleteCollectionWarning', pendingDelete.phraseCount)}
           keepLabel={t('cancel')}
           destroyLabel={t('delete')}
-          onKeep={() => setDoomed(null)}
+          onKeep={() => setPendingDelete(null)}
           onDestroy={() => {
-            setDoomed(null);
-            remove(doomed.id);
+            setPendingDelete(null);
+            remove(pendingDelete.id);
           }}
         />
       )}

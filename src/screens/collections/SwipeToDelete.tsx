@@ -8,12 +8,12 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { corner, glyph, space } from '@/theme/metrics';
+import { corner, iconSize, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 // A finger must go this much further across than along, or it is scrolling.
 const START = { across: 20, along: 12 };
-const REACH = glyph.bar + 2 * space.xl;
+const REACH = iconSize.bar + 2 * space.xl;
 
 interface SwipeToDeleteProps {
   onSwipe(): void;
@@ -49,8 +49,8 @@ export function SwipeToDelete({ onSwipe, children }: SwipeToDeleteProps) {
       <View collapsable={false} style={styles.frame}>
         {isSwiping && (
           <View aria-hidden style={styles.bins}>
-            <Trash size={glyph.bar} color={palette.onBlue} />
-            <Trash size={glyph.bar} color={palette.onBlue} />
+            <Trash size={iconSize.bar} color={palette.onBlue} />
+            <Trash size={iconSize.bar} color={palette.onBlue} />
           </View>
         )}
         <Animated.View style={shifted}>{children}</Animated.View>

@@ -6,21 +6,21 @@ import { useWrite } from '@/hooks/useWrite';
 import type { CountedCollection } from '@/phrasebook/model';
 
 export function useCollections() {
-  const { library } = useApp();
+  const { registry } = useApp();
   const write = useWrite();
   const [collections, setCollections] = useState<
     CountedCollection[] | 'loading' | 'failed'
   >('loading');
 
   const reload = useCallback(() => {
-    library.list().then(setCollections, () => setCollections('failed'));
-  }, [library]);
+    registry.list().then(setCollections, () => setCollections('failed'));
+  }, [registry]);
   // On focus, not on mount: at launch this screen lies unseen behind a list.
   useFocusEffect(reload);
 
   return {
     collections,
     reload,
-    remove: (id: string) => write(library.remove(id).then(reload)),
+    remove: (id: string) => write(registry.remove(id).then(reload)),
   };
 }

@@ -1,6 +1,6 @@
 import { useApp } from '@/hooks/useApp';
-import { LeaveFor } from '@/navigation/LeaveFor';
+import { DismissTo } from '@/navigation/DismissTo';
 
 export default function LaunchScreen() {
-  return <LeaveFor href={useApp().launchTarget} />;
+  return <DismissTo href={useApp().launchTarget} />;
 }

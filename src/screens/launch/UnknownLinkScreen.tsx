@@ -1,6 +1,6 @@
-import { LeaveFor } from '@/navigation/LeaveFor';
+import { DismissTo } from '@/navigation/DismissTo';
 import { paths } from '@/navigation/paths';
 
 export default function UnknownLinkScreen() {
-  return <LeaveFor href={paths.collections} />;
+  return <DismissTo href={paths.collections} />;
 }

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Tappable, type TappableProps } from '@/components/ui/Tappable';
-import { Wording } from '@/components/ui/Wording';
-import { corner, glyph, space } from '@/theme/metrics';
+import { corner, iconSize, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 interface ChipProps extends TappableProps {
@@ -18,10 +18,10 @@ export function Chip({ text, icon: Icon, isSelected, ...props }: ChipProps) {
   return (
     <Tappable {...props} {...{ [state]: isSelected }} style={styles.target}>
       <View style={[styles.pill, isSelected && styles.selected]}>
-        {Icon && <Icon size={glyph.status} color={palette.blue} />}
-        <Wording variant="link" color={palette.blue} style={styles.text}>
+        {Icon && <Icon size={iconSize.status} color={palette.blue} />}
+        <AppText variant="link" color={palette.blue} style={styles.text}>
           {text}
-        </Wording>
+        </AppText>
       </View>
     </Tappable>
   );

@@ -10,7 +10,7 @@ import { readingTagOf } from '@/phrasebook/readingSide';
 import type { EditorStore } from '@/stores/editorStore';
 
 import { DraftField } from './DraftField';
-import { DraftSpeaker } from './DraftSpeaker';
+import { DraftSpeakButton } from './DraftSpeakButton';
 import { useFocusedInView } from './useFocusedInView';
 
 interface DraftFieldsProps {
@@ -47,7 +47,7 @@ export function DraftFields({ editor, pair, children }: DraftFieldsProps) {
           editor={editor}
           field="translation"
           lang={pair.secondLang}
-          atEnd={<DraftSpeaker editor={editor} lang={pair.secondLang} />}
+          atEnd={<DraftSpeakButton editor={editor} lang={pair.secondLang} />}
           onFocus={() => reveal('translation')}
         />
       </View>

@@ -3,8 +3,8 @@ import Download from 'lucide-react-native/icons/download';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
-import { Wording } from '@/components/ui/Wording';
 import { useMessages } from '@/i18n/useMessages';
 import { answerFor, questionFor } from '@/phrasebook/draft/draft';
 import type { FieldName } from '@/phrasebook/draft/field';
@@ -68,24 +68,24 @@ export function FieldHints({ editor, field, language }: FieldHintsProps) {
     >
       {isStale(draft, field) && <Notice tone="warning" text={t(staleNotice)} />}
       {offered && !isInField && (
-        <Wording
+        <AppText
           variant={variant}
           language={language}
-          color={palette.quietInk}
+          color={palette.secondaryText}
           style={styles.suggestion}
         >
           {offered.text}
-        </Wording>
+        </AppText>
       )}
       {isInField && (
-        <Wording variant="detail" color={palette.quietInk}>
+        <AppText variant="detail" color={palette.secondaryText}>
           {t('suggested')}
-        </Wording>
+        </AppText>
       )}
       {offered && isRough && (
-        <Wording variant="caption" color={palette.quietInk}>
+        <AppText variant="caption" color={palette.secondaryText}>
           {t('readingMayBeOff')}
-        </Wording>
+        </AppText>
       )}
       {!offered &&
         noticesFor(draft, packs, field).map(notice => (

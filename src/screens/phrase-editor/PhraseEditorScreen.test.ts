@@ -144,7 +144,7 @@ test('the translation can be heard before it is saved', async () => {
   expect(button(/^Play/)).toBeDisabled();
   await type(TRANSLATION, ' Vale ');
   await tap('Play: Vale');
-  expect(app.narrator.spoken).toEqual([
+  expect(app.speechEngine.spoken).toEqual([
     { text: 'Vale', rate: 0.5, language: 'es-ES' },
   ]);
 });

@@ -1,5 +1,5 @@
-import { RoutePhrase } from '../phrase-view/RoutePhrase';
 import { PhraseForm } from './PhraseForm';
+import { RoutePhrase } from '../phrase-view/RoutePhrase';
 
 export default function PhraseEditorScreen() {
   return (

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Page } from '@/components/layout/Page';
-import { ActionButton } from '@/components/ui/ActionButton';
+import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { useMessages } from '@/i18n/useMessages';
 import { canSave } from '@/phrasebook/draft/draft';
@@ -14,9 +14,9 @@ import { openQuestion } from '@/phrasebook/draft/editorState';
 import { MAX_BAR_TEXT_SCALE, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
-import type { Subject } from '../phrase-view/RoutePhrase';
 import { DraftFields } from './DraftFields';
 import { usePhraseEditor } from './usePhraseEditor';
+import type { Subject } from '../phrase-view/RoutePhrase';
 
 const QUESTIONS = {
   delete: {
@@ -45,17 +45,17 @@ export function PhraseForm({ subject }: { subject: Subject }) {
       tone="work"
       title={t(subject.saved ? 'editPhrase' : 'newPhrase')}
       atStart={
-        <GlyphButton
+        <IconButton
           testID="cancel"
           icon={X}
           label={t('cancel')}
-          color={palette.ink}
+          color={palette.text}
           disabled={isWriting}
           onPress={() => editor.dispatch({ type: 'leave' })}
         />
       }
       atEnd={
-        <ActionButton
+        <Button
           testID="save"
           label={t('save')}
           disabled={!isComplete}
@@ -71,7 +71,7 @@ export function PhraseForm({ subject }: { subject: Subject }) {
       )}
       <DraftFields editor={editor} pair={subject.collection}>
         {subject.saved && (
-          <ActionButton
+          <Button
             kind="caution"
             icon={Trash}
             label={t('deletePhrase')}

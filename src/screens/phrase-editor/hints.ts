@@ -4,8 +4,8 @@ import {
   suggestionFor,
   translatedField,
 } from '@/phrasebook/draft/draft';
-import type { DraftEvent } from '@/phrasebook/draft/nextDraft';
 import type { FieldName } from '@/phrasebook/draft/field';
+import type { DraftEvent } from '@/phrasebook/draft/nextDraft';
 import { whyNoReading } from '@/phrasebook/draft/staleness';
 import { isTooLong } from '@/phrasebook/phraseText';
 import { markToneDigits } from '@/romanization/pinyin/toneMarks';

@@ -1,7 +1,7 @@
 import { Platform, StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
-import { Wording } from '@/components/ui/Wording';
 import { useMessages } from '@/i18n/useMessages';
 import type { LanguagePair } from '@/phrasebook/languages';
 import { readingSideOf, readingTagOf } from '@/phrasebook/readingSide';
@@ -30,7 +30,7 @@ export function PhraseLines({
   const hint = t('showPhraseHint');
   const side = readingSideOf(pair);
   const reading = side && phrase.romanization !== null && (
-    <Wording
+    <AppText
       variant="reading"
       color={palette.blue}
       language={readingTagOf(side)}
@@ -38,7 +38,7 @@ export function PhraseLines({
       style={styles.line}
     >
       {phrase.romanization}
-    </Wording>
+    </AppText>
   );
 
   return (
@@ -49,28 +49,28 @@ export function PhraseLines({
       style={styles.lines}
       onPress={onPress}
     >
-      <Wording
+      <AppText
         {...(READS_LINES_APART && {
           role: 'button',
           accessibilityHint: hint,
         })}
         variant="detail"
-        color={palette.quietInk}
+        color={palette.secondaryText}
         language={pair.firstLang}
         marks={marks?.sourceText}
         style={styles.line}
       >
         {phrase.sourceText}
-      </Wording>
+      </AppText>
       {side?.field === 'sourceText' && reading}
-      <Wording
+      <AppText
         variant="translation"
         language={pair.secondLang}
         marks={marks?.translation}
         style={styles.line}
       >
         {phrase.translation}
-      </Wording>
+      </AppText>
       {side?.field === 'translation' && reading}
     </Tappable>
   );

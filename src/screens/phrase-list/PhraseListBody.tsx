@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useInsets } from '@/components/layout/useInsets';
-import { BlankSlate } from '@/components/ui/BlankSlate';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { CenteredMessage } from '@/components/ui/CenteredMessage';
+import { IconButton } from '@/components/ui/IconButton';
 import { useSpeak } from '@/hooks/useSpeak';
 import { useMessages } from '@/i18n/useMessages';
 import { paths } from '@/navigation/paths';
@@ -16,7 +16,7 @@ import type { CollectionStore } from '@/stores/collectionStore';
 import { corner, PAGE_COLUMN, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
-import { OrderedPhrases } from './OrderedPhrases';
+import { DraggablePhraseList } from './DraggablePhraseList';
 import type { RowContext } from './PhraseRow';
 import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
@@ -48,7 +48,7 @@ export function PhraseListBody({ store, collection }: PhraseListBodyProps) {
     <View style={styles.column}>
       <View style={styles.tools}>
         <SearchField store={store} />
-        <GlyphButton
+        <IconButton
           testID="add-phrase"
           icon={Plus}
           label={t('addPhrase')}
@@ -58,8 +58,10 @@ export function PhraseListBody({ store, collection }: PhraseListBodyProps) {
         />
       </View>
       <View style={styles.lists}>
-        {!isEmpty && <OrderedPhrases {...listProps} isCovered={showsResults} />}
-        {isEmpty && !showsResults && <BlankSlate text={t('noPhrases')} />}
+        {!isEmpty && (
+          <DraggablePhraseList {...listProps} isCovered={showsResults} />
+        )}
+        {isEmpty && !showsResults && <CenteredMessage text={t('noPhrases')} />}
         {showsResults && <SearchResults {...listProps} />}
       </View>
     </View>

@@ -128,10 +128,10 @@ describe('speech', () => {
     screen.queryAllByRole('button', { name: /^Stop playing/ });
 
   test('plays the translation, switches, and stops at a second tap', async () => {
-    const { narrator } = await launch();
+    const { speechEngine } = await launch();
     await tap('Play: Thank you');
     await tap('Play: Good morning');
-    expect(narrator.spoken).toEqual([
+    expect(speechEngine.spoken).toEqual([
       { text: 'Gracias', rate: 0.5, language: 'es-ES' },
       { text: 'Buenos días', rate: 0.5, language: 'es-ES' },
     ]);
@@ -147,9 +147,9 @@ describe('speech', () => {
   ])('stops on leaving %s', async (_, leave) => {
     const app = await launch();
     await tap('Play: Thank you');
-    const { stops } = app.narrator;
+    const { stops } = app.speechEngine;
     await leave(app);
-    expect(app.narrator.stops).toBe(stops + 1);
+    expect(app.speechEngine.stops).toBe(stops + 1);
   });
 
   test.each([
@@ -164,7 +164,7 @@ describe('speech', () => {
         voices: ['es-ES'],
       });
       const failing = jest
-        .spyOn(app.narrator, call)
+        .spyOn(app.speechEngine, call)
         .mockRejectedValue(new Error());
       await tap(/Spanish/);
       await tap('Play: Thank you');

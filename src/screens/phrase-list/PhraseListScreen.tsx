@@ -3,32 +3,32 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { Page } from '@/components/layout/Page';
+import { DelayedSpinner } from '@/components/ui/DelayedSpinner';
 import { ReadFailure } from '@/components/ui/ReadFailure';
-import { Waiting } from '@/components/ui/Waiting';
 import { useApp } from '@/hooks/useApp';
 import { useRouteCollection } from '@/hooks/useRouteCollection';
 import { useMessages } from '@/i18n/useMessages';
-import { LeaveFor } from '@/navigation/LeaveFor';
+import { DismissTo } from '@/navigation/DismissTo';
 import { paths } from '@/navigation/paths';
 
-import { SettingsGear } from '../settings/SettingsGear';
 import { PhraseListBody } from './PhraseListBody';
+import { SettingsGear } from '../settings/SettingsGear';
 
 export default function PhraseListScreen() {
   const { pairName } = useMessages();
   const router = useRouter();
-  const { library } = useApp();
+  const { registry } = useApp();
   const store = useRouteCollection();
   const status = useStore(store, state => state.status);
   const collection = useStore(store, state => state.collection);
 
   useEffect(() => {
-    if (collection) void library.rememberAsLast(collection.id);
-  }, [library, collection]);
+    if (collection) void registry.rememberAsLast(collection.id);
+  }, [registry, collection]);
 
   useEffect(() => () => store.setQuery(''), [store]);
 
-  if (status === 'missing') return <LeaveFor href={paths.collections} />;
+  if (status === 'missing') return <DismissTo href={paths.collections} />;
   return (
     <Page
       tone="home"
@@ -40,7 +40,7 @@ export default function PhraseListScreen() {
       {status === 'failed' ? (
         <ReadFailure onRetry={store.load} />
       ) : status === 'loading' || !collection ? (
-        <Waiting />
+        <DelayedSpinner />
       ) : (
         <PhraseListBody
           key={collection.id}

@@ -10,7 +10,7 @@ import { palette } from '@/theme/palette';
 
 import { DragHandle, type Reorder } from './dragging/DragHandle';
 import { PhraseLines } from './PhraseLines';
-import { Speaker } from './Speaker';
+import { SpeakButton } from './SpeakButton';
 
 /** What all rows of a list share. */
 export interface RowContext {
@@ -43,7 +43,7 @@ export const PhraseRow = memo(function PhraseRow(props: PhraseRowProps) {
         marks={marks}
         onPress={() => context.show(phrase)}
       />
-      <Speaker phrase={phrase} onSpeak={context.speak} />
+      <SpeakButton phrase={phrase} onSpeak={context.speak} />
     </View>
   );
 });

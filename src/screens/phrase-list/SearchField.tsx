@@ -4,12 +4,12 @@ import { type ComponentRef, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { GlyphButton } from '@/components/ui/GlyphButton';
-import { inputInLanguage } from '@/components/ui/inLanguage';
+import { IconButton } from '@/components/ui/IconButton';
+import { languageInputProps } from '@/components/ui/languageTextProps';
 import { surfaces } from '@/components/ui/surfaces';
 import { useMessages } from '@/i18n/useMessages';
 import type { CollectionStore } from '@/stores/collectionStore';
-import { glyph, size, space } from '@/theme/metrics';
+import { iconSize, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 export function SearchField({ store }: { store: CollectionStore }) {
@@ -17,11 +17,11 @@ export function SearchField({ store }: { store: CollectionStore }) {
   const query = useStore(store, state => state.query);
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const written = inputInLanguage(locale, 'body');
+  const written = languageInputProps(locale, 'body');
 
   return (
     <View style={[surfaces.input, styles.box, isFocused && surfaces.focused]}>
-      <Search size={glyph.card} color={palette.quietInk} />
+      <Search size={iconSize.card} color={palette.secondaryText} />
       <TextInput
         {...written}
         ref={input}
@@ -29,7 +29,7 @@ export function SearchField({ store }: { store: CollectionStore }) {
         role="searchbox"
         aria-label={t('search')}
         placeholder={t('search')}
-        placeholderTextColor={palette.quietInk}
+        placeholderTextColor={palette.secondaryText}
         value={query}
         onChangeText={store.setQuery}
         onFocus={() => setIsFocused(true)}
@@ -41,11 +41,11 @@ export function SearchField({ store }: { store: CollectionStore }) {
         style={[surfaces.inputText, written.style, styles.text]}
       />
       {query !== '' && (
-        <GlyphButton
+        <IconButton
           icon={X}
-          iconSize={glyph.card}
+          size={iconSize.card}
           label={t('clearSearch')}
-          color={palette.quietInk}
+          color={palette.secondaryText}
           onPress={() => {
             store.setQuery('');
             input.current?.focus();

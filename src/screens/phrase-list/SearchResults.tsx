@@ -8,9 +8,9 @@ import {
 } from 'react-native';
 import { useStore } from 'zustand';
 
-import { BlankSlate } from '@/components/ui/BlankSlate';
+import { CenteredMessage } from '@/components/ui/CenteredMessage';
+import { DelayedSpinner } from '@/components/ui/DelayedSpinner';
 import { Notice } from '@/components/ui/Notice';
-import { Waiting } from '@/components/ui/Waiting';
 import { useMessages } from '@/i18n/useMessages';
 import { filterByQuery, markerFor } from '@/search/phraseSearch';
 import type { CollectionStore } from '@/stores/collectionStore';
@@ -75,9 +75,9 @@ export function SearchResults({
       }
       ListEmptyComponent={
         status === 'complete' ? (
-          <BlankSlate text={t('noMatches')} />
+          <CenteredMessage text={t('noMatches')} />
         ) : (
-          <Waiting />
+          <DelayedSpinner />
         )
       }
       initialNumToRender={7}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useInsets, usePageWidth } from '@/components/layout/useInsets';
-import { Wording } from '@/components/ui/Wording';
+import { AppText } from '@/components/ui/AppText';
 import type { LanguagePair } from '@/phrasebook/languages';
 import type { PhraseContent } from '@/phrasebook/model';
 import { readingSideOf, readingTagOf } from '@/phrasebook/readingSide';
@@ -66,7 +66,7 @@ function FittedLines(props: LargePhraseProps & { firstSize: number }) {
   }
 
   const reading = side && phrase.romanization !== null && (
-    <Wording
+    <AppText
       selectable
       variant="largeReading"
       color={palette.blue}
@@ -74,7 +74,7 @@ function FittedLines(props: LargePhraseProps & { firstSize: number }) {
       style={styles.line}
     >
       {phrase.romanization}
-    </Wording>
+    </AppText>
   );
 
   return (
@@ -88,7 +88,7 @@ function FittedLines(props: LargePhraseProps & { firstSize: number }) {
         setHeights(now => ({ ...now, content }))
       }
     >
-      <Wording
+      <AppText
         testID="shown-translation"
         selectable
         variant="translation"
@@ -103,16 +103,16 @@ function FittedLines(props: LargePhraseProps & { firstSize: number }) {
         ]}
       >
         {phrase.translation}
-      </Wording>
+      </AppText>
       {side?.field === 'translation' && reading}
-      <Wording
+      <AppText
         selectable
-        color={palette.quietInk}
+        color={palette.secondaryText}
         language={pair.firstLang}
         style={styles.line}
       >
         {phrase.sourceText}
-      </Wording>
+      </AppText>
       {side?.field === 'sourceText' && reading}
     </ScrollView>
   );

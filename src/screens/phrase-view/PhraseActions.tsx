@@ -7,18 +7,18 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useInsets } from '@/components/layout/useInsets';
+import { AppText } from '@/components/ui/AppText';
 import { Tappable, type TappableProps } from '@/components/ui/Tappable';
-import { Wording } from '@/components/ui/Wording';
 import { useSpeak } from '@/hooks/useSpeak';
 import { useMessages } from '@/i18n/useMessages';
 import { paths } from '@/navigation/paths';
 import type { ListedPhrase } from '@/stores/listedPhrase';
-import { glyph, MAX_BAR_TEXT_SCALE, size, space } from '@/theme/metrics';
+import { iconSize, MAX_BAR_TEXT_SCALE, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
-import { Speaker } from '../phrase-list/Speaker';
-import { useReordering } from '../phrase-list/useReordering';
 import type { Subject } from './RoutePhrase';
+import { SpeakButton } from '../phrase-list/SpeakButton';
+import { useReordering } from '../phrase-list/useReordering';
 
 interface PhraseActionsProps extends Omit<Subject, 'saved'> {
   phrase: ListedPhrase;
@@ -56,7 +56,7 @@ export function PhraseActions(props: PhraseActionsProps) {
         disabled={isFirst}
         onPress={moveToTop}
       />
-      <Speaker isLarge phrase={phrase} onSpeak={speak} />
+      <SpeakButton isLarge phrase={phrase} onSpeak={speak} />
       <Action
         testID="edit-phrase"
         icon={Pencil}
@@ -78,15 +78,15 @@ interface ActionProps extends TappableProps {
 function Action({ icon: Icon, label, ...props }: ActionProps) {
   return (
     <Tappable {...props} style={styles.action}>
-      <Icon size={glyph.bar} color={palette.blue} />
-      <Wording
+      <Icon size={iconSize.bar} color={palette.blue} />
+      <AppText
         variant="link"
         color={palette.blue}
         maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
         style={styles.label}
       >
         {label}
-      </Wording>
+      </AppText>
     </Tappable>
   );
 }

@@ -22,7 +22,7 @@ test('shows the phrase for copying, and plays it', async () => {
     expect(screen.getByText(text)).toHaveProp('selectable', true);
   }
   await tap('Play: Thank you');
-  expect(app.narrator.spoken).toMatchObject([{ text: '谢谢' }]);
+  expect(app.speechEngine.spoken).toMatchObject([{ text: '谢谢' }]);
 });
 
 test('moves a phrase that a search found to the top, and returns to that search', async () => {

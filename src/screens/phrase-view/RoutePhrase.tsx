@@ -2,10 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { DelayedSpinner } from '@/components/ui/DelayedSpinner';
 import { ReadFailure } from '@/components/ui/ReadFailure';
-import { Waiting } from '@/components/ui/Waiting';
 import { useRouteCollection } from '@/hooks/useRouteCollection';
-import { LeaveFor } from '@/navigation/LeaveFor';
+import { DismissTo } from '@/navigation/DismissTo';
 import { paths } from '@/navigation/paths';
 import type { Collection } from '@/phrasebook/model';
 import type { CollectionStore } from '@/stores/collectionStore';
@@ -58,12 +58,13 @@ function Loader(props: LoaderProps) {
   if (subject) return children(subject);
 
   const found = subjectOf(props);
-  if (state?.status === 'missing') return <LeaveFor href={paths.collections} />;
+  if (state?.status === 'missing')
+    return <DismissTo href={paths.collections} />;
   if (state?.status === 'failed') return <ReadFailure onRetry={store.load} />;
   if (found) {
     setSubject(found);
   } else if (state?.status === 'complete') {
-    return <LeaveFor href={paths.phraseList(store.collectionId)} />;
+    return <DismissTo href={paths.phraseList(store.collectionId)} />;
   }
-  return <Waiting />;
+  return <DelayedSpinner />;
 }

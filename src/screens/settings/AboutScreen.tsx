@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Page } from '@/components/layout/Page';
 import { ScrollingBody } from '@/components/layout/ScrollingBody';
-import { Wording } from '@/components/ui/Wording';
+import { AppText } from '@/components/ui/AppText';
 import { useMessages } from '@/i18n/useMessages';
 import { space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
@@ -26,15 +26,15 @@ export default function AboutScreen() {
       <ScrollingBody focusable>
         {TOPICS.map(([title, body]) => (
           <View key={title} style={styles.topic}>
-            <Wording role="heading" aria-level={2} variant="strong">
+            <AppText role="heading" aria-level={2} variant="strong">
               {t(title)}
-            </Wording>
-            <Wording color={palette.quietInk}>{t(body)}</Wording>
+            </AppText>
+            <AppText color={palette.secondaryText}>{t(body)}</AppText>
           </View>
         ))}
-        <Wording variant="detail" color={palette.quietInk}>
+        <AppText variant="detail" color={palette.secondaryText}>
           {t('version', { version: Constants.expoConfig?.version ?? '' })}
-        </Wording>
+        </AppText>
       </ScrollingBody>
     </Page>
   );

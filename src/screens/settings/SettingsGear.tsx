@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { useMessages } from '@/i18n/useMessages';
 import { paths } from '@/navigation/paths';
 import { palette } from '@/theme/palette';
@@ -10,7 +10,7 @@ export function SettingsGear() {
   const { t } = useMessages();
   const router = useRouter();
   return (
-    <GlyphButton
+    <IconButton
       icon={Settings}
       label={t('settings')}
       color={palette.onBlue}

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
 import { useChevrons } from '@/components/ui/useChevrons';
-import { Wording } from '@/components/ui/Wording';
-import { glyph, space } from '@/theme/metrics';
+import { iconSize, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 interface SettingsLineProps {
@@ -20,7 +20,7 @@ interface SettingsLineProps {
 export function SettingsLine({
   testID,
   icon: Icon,
-  iconColor = palette.ink,
+  iconColor = palette.text,
   title,
   details = [],
   busy = false,
@@ -29,13 +29,13 @@ export function SettingsLine({
   const { Onward } = useChevrons();
   const content = (
     <>
-      <Icon size={glyph.row} color={iconColor} />
+      <Icon size={iconSize.row} color={iconColor} />
       <View style={styles.text}>
-        <Wording>{title}</Wording>
+        <AppText>{title}</AppText>
         {details.map(detail => (
-          <Wording key={detail} variant="detail" color={palette.quietInk}>
+          <AppText key={detail} variant="detail" color={palette.secondaryText}>
             {detail}
-          </Wording>
+          </AppText>
         ))}
       </View>
     </>
@@ -50,9 +50,13 @@ export function SettingsLine({
     >
       {content}
       {busy ? (
-        <ActivityIndicator aria-hidden size={glyph.row} color={palette.blue} />
+        <ActivityIndicator
+          aria-hidden
+          size={iconSize.row}
+          color={palette.blue}
+        />
       ) : (
-        <Onward size={glyph.row} color={palette.quietInk} />
+        <Onward size={iconSize.row} color={palette.secondaryText} />
       )}
     </Tappable>
   ) : (

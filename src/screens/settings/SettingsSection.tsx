@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Wording } from '@/components/ui/Wording';
+import { AppText } from '@/components/ui/AppText';
 import { corner, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
@@ -14,15 +14,15 @@ export function SettingsSection({ caption, children }: SettingsSectionProps) {
   return (
     <View style={styles.section}>
       {caption !== undefined && (
-        <Wording
+        <AppText
           role="heading"
           aria-level={2}
           variant="caption"
-          color={palette.quietInk}
+          color={palette.secondaryText}
           style={styles.caption}
         >
           {caption}
-        </Wording>
+        </AppText>
       )}
       <View style={styles.group}>{children}</View>
     </View>

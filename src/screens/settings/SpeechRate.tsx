@@ -2,8 +2,8 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AppText } from '@/components/ui/AppText';
 import { Slider } from '@/components/ui/Slider';
-import { Wording } from '@/components/ui/Wording';
 import { useApp } from '@/hooks/useApp';
 import { useWrite } from '@/hooks/useWrite';
 import { useMessages } from '@/i18n/useMessages';
@@ -35,16 +35,16 @@ export function SpeechRate() {
           onChange={next => write(speechRate.setRate(next))}
         />
         <View aria-hidden style={styles.ends}>
-          <Wording variant="detail" color={palette.quietInk}>
+          <AppText variant="detail" color={palette.secondaryText}>
             {t('slower')}
-          </Wording>
-          <Wording
+          </AppText>
+          <AppText
             variant="detail"
-            color={palette.quietInk}
+            color={palette.secondaryText}
             style={styles.farEnd}
           >
             {t('faster')}
-          </Wording>
+          </AppText>
         </View>
       </View>
     </>

@@ -7,10 +7,10 @@ import { useStore } from 'zustand';
 
 import { Page } from '@/components/layout/Page';
 import { ScrollingBody } from '@/components/layout/ScrollingBody';
-import { ActionButton } from '@/components/ui/ActionButton';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { DelayedSpinner } from '@/components/ui/DelayedSpinner';
 import { Notice } from '@/components/ui/Notice';
-import { Waiting } from '@/components/ui/Waiting';
-import { Wording } from '@/components/ui/Wording';
 import { useApp } from '@/hooks/useApp';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useMessages } from '@/i18n/useMessages';
@@ -38,9 +38,9 @@ export default function VoicesScreen() {
   return (
     <Page tone="inner" title={t('checkVoices')} onBack={() => router.back()}>
       <ScrollingBody focusable>
-        <Wording color={palette.quietInk}>{t(STEPS)}</Wording>
+        <AppText color={palette.secondaryText}>{t(STEPS)}</AppText>
         {openVoiceSettings && (
-          <ActionButton
+          <Button
             kind="plain"
             label={t('openSystemSettings')}
             onPress={openVoiceSettings}
@@ -49,7 +49,7 @@ export default function VoicesScreen() {
         {voices === 'unknown' ? (
           <>
             <Notice tone="warning" text={t('voicesUnknown')} />
-            <ActionButton
+            <Button
               kind="plain"
               label={t('retry')}
               onPress={speech.refreshVoices}
@@ -63,7 +63,7 @@ export default function VoicesScreen() {
                 <SettingsLine
                   key={lang}
                   icon={hasVoice ? Check : Minus}
-                  iconColor={hasVoice ? palette.success : palette.quietInk}
+                  iconColor={hasVoice ? palette.success : palette.secondaryText}
                   title={languageTitle(lang)}
                   details={[t(hasVoice ? 'voiceInstalled' : 'voiceMissing')]}
                 />
@@ -71,7 +71,7 @@ export default function VoicesScreen() {
             })}
           </SettingsSection>
         ) : (
-          <Waiting />
+          <DelayedSpinner />
         )}
       </ScrollingBody>
     </Page>

@@ -2,10 +2,10 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { Platform, StyleSheet } from 'react-native';
 
 import { browserKeys } from '@/components/ui/browserKeys';
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { useMessages } from '@/i18n/useMessages';
 import type { ListedPhrase } from '@/stores/listedPhrase';
-import { glyph } from '@/theme/metrics';
+import { iconSize } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 const LONG_PRESS_MS = 200;
@@ -27,12 +27,12 @@ interface DragHandleProps {
 export function DragHandle({ phrase, reorder }: DragHandleProps) {
   const { t } = useMessages();
   return (
-    <GlyphButton
+    <IconButton
       testID="drag-handle"
       icon={GripVertical}
-      iconSize={glyph.card}
+      size={iconSize.card}
       label={t('reorder', { phrase: phrase.sourceText })}
-      color={reorder ? palette.quietInk : palette.outline}
+      color={reorder ? palette.secondaryText : palette.outline}
       accessibilityHint={t(reorder ? 'reorderHint' : 'reorderOffInSearch')}
       disabled={!reorder}
       style={[styles.handle, reorder && KEEPS_ITS_TOUCH]}

@@ -4,10 +4,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { PAGE_COLUMN, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
+import { AppText } from './AppText';
 import { useAnnouncement } from './useAnnouncement';
-import { Wording } from './Wording';
 
-interface BlankSlateProps {
+interface CenteredMessageProps {
   text: string;
   detail?: string;
   /** Buttons that say what to do next. */
@@ -15,25 +15,29 @@ interface BlankSlateProps {
 }
 
 /** Stands where content would be: nothing yet, nothing found, or a failure. */
-export function BlankSlate({ text, detail, children }: BlankSlateProps) {
+export function CenteredMessage({
+  text,
+  detail,
+  children,
+}: CenteredMessageProps) {
   const announced = useAnnouncement(text);
   return (
     <ScrollView
       contentContainerStyle={styles.centre}
       keyboardShouldPersistTaps="handled"
     >
-      <Wording
+      <AppText
         {...announced}
         variant={detail ? 'title' : 'body'}
-        color={detail ? palette.ink : palette.quietInk}
+        color={detail ? palette.text : palette.secondaryText}
         style={styles.text}
       >
         {text}
-      </Wording>
+      </AppText>
       {detail !== undefined && (
-        <Wording color={palette.quietInk} style={styles.text}>
+        <AppText color={palette.secondaryText} style={styles.text}>
           {detail}
-        </Wording>
+        </AppText>
       )}
       {children}
     </ScrollView>

@@ -24,7 +24,7 @@ test('the rate stops at 0.7, survives a relaunch and is spoken with', async () =
     await screenReaderAction(slider(), 'increment');
   await app.relaunch();
   await tap('Play: Thank you');
-  expect(app.narrator.spoken).toMatchObject([{ rate: 0.7 }]);
+  expect(app.speechEngine.spoken).toMatchObject([{ rate: 0.7 }]);
 });
 
 test('a rate that cannot be stored is taken back and reported', async () => {
@@ -47,7 +47,7 @@ test('Check voices lists all 20, and looks again on return to the app', async ()
 
 test('a slow voice list is said to be unchecked, and shows when it comes', async () => {
   const app = await launchApp({ url: '/settings' });
-  app.narrator.voices = () =>
+  app.speechEngine.voices = () =>
     new Promise(answer => setTimeout(answer, 5000, [{ tag: 'ja-JP' }]));
   await tap('Check voices');
   await wait(3000);

@@ -1,8 +1,8 @@
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
+import { systemSpeechEngine } from './systemSpeechEngine';
 import { systemLanguage } from '../../modules/system-language';
-import { systemNarrator } from './systemNarrator';
 
 jest.mock('expo-speech', () => ({
   VoiceQuality: { Default: 'Default', Enhanced: 'Enhanced' },
@@ -18,11 +18,11 @@ async function listed(voices) {
   Speech.getAvailableVoicesAsync.mockResolvedValue(
     voices.map(voice => ({ language: 'ja-JP', quality: 'Default', ...voice })),
   );
-  return systemNarrator.voices();
+  return systemSpeechEngine.voices();
 }
 
 function speak(rate = 0.5) {
-  const ended = systemNarrator.speak({
+  const ended = systemSpeechEngine.speak({
     text: 'はい',
     voice: { id: 'kyoko', tag: 'ja-JP' },
     rate,

@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
-import { Wording } from './Wording';
+import { AppText } from './AppText';
 
 /** Set into the top edge of the box after it, which repeats it for screen readers. */
-export function EdgeLabel({ text }: { text: string }) {
+export function FieldLabel({ text }: { text: string }) {
   return (
     <View aria-hidden style={styles.notch}>
-      <Wording variant="caption" color={palette.blue}>
+      <AppText variant="caption" color={palette.blue}>
         {text}
-      </Wording>
+      </AppText>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { palette } from '@/theme/palette';
 // Most loads end sooner, and a spinner would only flash.
 const SPINNER_DELAY_MS = 300;
 
-export function Waiting() {
+export function DelayedSpinner() {
   const { t } = useMessages();
   const [isSlow, setIsSlow] = useState(false);
   useEffect(() => {

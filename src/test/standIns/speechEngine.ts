@@ -1,6 +1,6 @@
-import type { Narrator } from '@/speech/Narrator';
+import type { SpeechEngine } from '@/speech/SpeechEngine';
 
-interface NarratorStandIn extends Narrator {
+interface SpeechEngineStandIn extends SpeechEngine {
   spoken: { text: string; rate: number; language: string }[];
   stops: number;
   /** Ends the current utterance, as if it had been spoken to its end. */
@@ -8,10 +8,12 @@ interface NarratorStandIn extends Narrator {
 }
 
 /** Has one voice for each tag, and records what it is asked to say. */
-export function createNarratorStandIn(voiceTags: string[]): NarratorStandIn {
+export function createSpeechEngineStandIn(
+  voiceTags: string[],
+): SpeechEngineStandIn {
   let endUtterance: ((outcome: 'finished' | 'stopped') => void) | undefined;
 
-  const standIn: NarratorStandIn = {
+  const standIn: SpeechEngineStandIn = {
     spoken: [],
     stops: 0,
     voices: async () =>

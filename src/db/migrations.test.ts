@@ -9,14 +9,14 @@ import {
   select,
 } from '@/test/databaseFile';
 
+import { MIGRATIONS } from './migrations';
 import { openStorage } from './openStorage';
-import { UPGRADES } from './upgrades';
 
 const newPath = scratchPaths();
 const schemaOf = ({ file }) =>
   select(file, 'SELECT name, sql FROM sqlite_schema ORDER BY name');
 
-describe.each(UPGRADES.map((_, index) => index + 1))(
+describe.each(MIGRATIONS.map((_, index) => index + 1))(
   'a version %i file',
   version => {
     const fixture = require.resolve(`./fixtures/version${version}.db`);
@@ -36,10 +36,10 @@ describe.each(UPGRADES.map((_, index) => index + 1))(
     });
 
     test('opens whole', async () => {
-      const { library, storage, file } = await openCopy();
+      const { registry, storage, file } = await openCopy();
       const collections = [];
-      for (const { id, firstLang, secondLang } of await library.list()) {
-        const store = library.storeOf(id);
+      for (const { id, firstLang, secondLang } of await registry.list()) {
+        const store = registry.storeOf(id);
         await store.load();
         const phrases = store
           .getState()
@@ -76,7 +76,7 @@ describe.each(UPGRADES.map((_, index) => index + 1))(
       device.beforeStatement = () => {};
       await phrases[0].store.add(phrase('new'));
       expect(select(device.file(), 'PRAGMA user_version')).toEqual([
-        { user_version: UPGRADES.length },
+        { user_version: MIGRATIONS.length },
       ]);
     });
 

@@ -1,5 +1,5 @@
 /** Settles as `work` does, or rejects once `ms` have passed. */
-export function withinTime<T>(ms: number, work: () => Promise<T>): Promise<T> {
+export function withTimeout<T>(ms: number, work: () => Promise<T>): Promise<T> {
   let timer: ReturnType<typeof setTimeout>;
   return new Promise<T>((resolve, reject) => {
     timer = setTimeout(() => reject(new Error('Timed out')), ms);

@@ -12,7 +12,7 @@ const HAN_FONTS: Partial<Record<string, { ios: string; android: string }>> = {
 };
 
 /** Props that give a text its language's direction, glyphs and voice. */
-export function inLanguage(
+export function languageTextProps(
   language: string,
   variant: TextVariant,
 ): { style: TextStyle; accessibilityLanguage?: string } {
@@ -35,8 +35,8 @@ export function inLanguage(
 }
 
 /** The same for a field. */
-export function inputInLanguage(language: string, variant: TextVariant) {
-  const { style, ...props } = inLanguage(language, variant);
+export function languageInputProps(language: string, variant: TextVariant) {
+  const { style, ...props } = languageTextProps(language, variant);
   // iOS gives fields no layout direction, so their start is always the left.
   const isMisaligned = Platform.OS === 'ios' && directionOf(language) === 'rtl';
   return {

@@ -2,7 +2,7 @@
 export const ANSWER_TIME_LIMIT_MS = 5000;
 
 /** Answers for the latest text alone: one that was overtaken is dropped. */
-export function createLatestRequest(
+export function createDebouncedRequest(
   pauseMs: number,
   request: (text: string) => Promise<string>,
   onAnswer: (answer: { madeFor: string; text: string }) => void,

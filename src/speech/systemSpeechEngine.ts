@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 
 import { SPEECH_RATE } from '@/phrasebook/model';
 
+import type { SpeechEngine, Voice } from './SpeechEngine';
 import { systemLanguage } from '../../modules/system-language';
-import type { Narrator, Voice } from './Narrator';
 
 /** A network voice would send the phrase to a server. */
 async function localVoices(): Promise<Speech.Voice[]> {
@@ -32,7 +32,7 @@ function qualityOf({ identifier, quality }: Speech.Voice): Voice['quality'] {
 const languageOf = ({ tag }: Voice) =>
   Platform.OS === 'android' ? tag.split('-')[0] : tag;
 
-export const systemNarrator: Narrator = {
+export const systemSpeechEngine: SpeechEngine = {
   async voices() {
     return (await localVoices()).map(voice => ({
       id: voice.identifier,

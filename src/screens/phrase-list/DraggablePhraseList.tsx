@@ -32,7 +32,7 @@ const SETTLE = {
 const UNANCHORED: object =
   Platform.OS === 'web' ? { overflowAnchor: 'none' } : {};
 
-interface OrderedPhrasesProps {
+interface DraggablePhraseListProps {
   store: CollectionStore;
   rows: RowContext;
   paddingBottom: number;
@@ -42,7 +42,7 @@ interface OrderedPhrasesProps {
 
 const idOf = (phrase: ListedPhrase) => phrase.id;
 
-export function OrderedPhrases(props: OrderedPhrasesProps) {
+export function DraggablePhraseList(props: DraggablePhraseListProps) {
   const { store, rows, paddingBottom, isCovered } = props;
   const phrases = useStore(store, state => state.phrases);
   const frame = useRef<ComponentRef<typeof View>>(null);

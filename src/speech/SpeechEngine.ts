@@ -14,7 +14,7 @@ interface Utterance {
 }
 
 /** The device's speech. Any call may reject or never settle. */
-export interface Narrator {
+export interface SpeechEngine {
   /** Only voices that are installed and work without a network. */
   voices(): Promise<Voice[]>;
   /** Settles when the utterance ends. A browser may report a stop as a failure. */

@@ -3,14 +3,14 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { GlyphButton } from '@/components/ui/GlyphButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { useApp } from '@/hooks/useApp';
 import type { SpokenPhrase } from '@/hooks/useSpeak';
 import { useMessages } from '@/i18n/useMessages';
-import { glyph, size } from '@/theme/metrics';
+import { iconSize, size } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
-interface SpeakerProps {
+interface SpeakButtonProps {
   phrase: SpokenPhrase;
   /** As a screen's main action. */
   isLarge?: boolean;
@@ -18,16 +18,21 @@ interface SpeakerProps {
   onSpeak(phrase: SpokenPhrase): void;
 }
 
-export function Speaker({ phrase, isLarge, disabled, onSpeak }: SpeakerProps) {
+export function SpeakButton({
+  phrase,
+  isLarge,
+  disabled,
+  onSpeak,
+}: SpeakButtonProps) {
   const { t } = useMessages();
   const { speech } = useApp();
   const isPlaying = useStore(speech, state => state.playingId === phrase.id);
   const isFilled = isPlaying || isLarge;
   return (
-    <GlyphButton
+    <IconButton
       testID="speak"
       icon={isPlaying ? Square : Volume2}
-      iconSize={isLarge ? glyph.large : glyph.card}
+      size={isLarge ? iconSize.large : iconSize.card}
       label={t(isPlaying ? 'stopPlaying' : 'play', {
         phrase: phrase.sourceText,
       })}

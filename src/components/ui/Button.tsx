@@ -1,20 +1,20 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { corner, glyph, size, space } from '@/theme/metrics';
+import { corner, iconSize, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
+import { AppText } from './AppText';
 import { Tappable, type TappableProps } from './Tappable';
-import { Wording } from './Wording';
 
 const KINDS = {
-  main: { fill: palette.blue, edge: palette.blue, ink: palette.onBlue },
-  plain: { fill: palette.page, edge: palette.outline, ink: palette.ink },
-  danger: { fill: palette.danger, edge: palette.danger, ink: palette.onBlue },
-  caution: { fill: palette.page, edge: palette.outline, ink: palette.danger },
+  main: { fill: palette.blue, edge: palette.blue, color: palette.onBlue },
+  plain: { fill: palette.page, edge: palette.outline, color: palette.text },
+  danger: { fill: palette.danger, edge: palette.danger, color: palette.onBlue },
+  caution: { fill: palette.page, edge: palette.outline, color: palette.danger },
 };
 
-interface ActionButtonProps extends TappableProps {
+interface ButtonProps extends TappableProps {
   label: string;
   kind?: keyof typeof KINDS;
   icon?: LucideIcon;
@@ -23,7 +23,7 @@ interface ActionButtonProps extends TappableProps {
   maxTextScale?: number;
 }
 
-export function ActionButton({
+export function Button({
   label,
   kind = 'main',
   icon: Icon,
@@ -31,27 +31,27 @@ export function ActionButton({
   maxTextScale,
   style,
   ...props
-}: ActionButtonProps) {
-  const { fill, edge, ink } = KINDS[kind];
+}: ButtonProps) {
+  const { fill, edge, color } = KINDS[kind];
   return (
     <Tappable
       {...props}
       aria-busy={busy}
       style={[styles.box, { backgroundColor: fill, borderColor: edge }, style]}
     >
-      {Icon && <Icon size={glyph.row} color={ink} />}
-      <Wording
+      {Icon && <Icon size={iconSize.row} color={color} />}
+      <AppText
         variant="strong"
-        color={ink}
+        color={color}
         maxFontSizeMultiplier={maxTextScale}
         style={[styles.label, busy && styles.covered]}
       >
         {label}
-      </Wording>
+      </AppText>
       {busy && (
         <ActivityIndicator
           aria-hidden
-          color={ink}
+          color={color}
           style={StyleSheet.absoluteFill}
         />
       )}

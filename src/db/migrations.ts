@@ -4,7 +4,7 @@ import type { Connection } from './Connection';
  * Step n takes a file from version n - 1 to version n. Phones hold files made
  * by every released step, so add a new step and never change an old one.
  */
-export const UPGRADES: readonly string[] = [
+export const MIGRATIONS: readonly string[] = [
   `
   CREATE TABLE collections (
     id TEXT PRIMARY KEY,
@@ -59,11 +59,11 @@ export const UPGRADES: readonly string[] = [
 export const OLDEST_READABLE = 1;
 
 /** Call in a transaction, with foreign keys off, or rebuilding a table would cascade. */
-export async function upgrade(
+export async function migrate(
   sql: Connection,
   from: number,
-  to = UPGRADES.length,
+  to = MIGRATIONS.length,
 ) {
-  for (const step of UPGRADES.slice(from, to)) await sql.execAsync(step);
+  for (const step of MIGRATIONS.slice(from, to)) await sql.execAsync(step);
   await sql.execAsync(`PRAGMA user_version = ${to}`);
 }

@@ -5,18 +5,18 @@ import type { LangCode } from '@/phrasebook/languages';
 import { fitsField } from '@/phrasebook/phraseText';
 import type { EditorStore } from '@/stores/editorStore';
 
-import { Speaker } from '../phrase-list/Speaker';
+import { SpeakButton } from '../phrase-list/SpeakButton';
 
-interface DraftSpeakerProps {
+interface DraftSpeakButtonProps {
   editor: EditorStore;
   lang: LangCode;
 }
 
-export function DraftSpeaker({ editor, lang }: DraftSpeakerProps) {
+export function DraftSpeakButton({ editor, lang }: DraftSpeakButtonProps) {
   const speak = useSpeak(lang);
   const translation = useStore(editor, ({ draft }) => draft.translation.clean);
   return (
-    <Speaker
+    <SpeakButton
       phrase={{ id: 'draft', sourceText: translation, translation }}
       disabled={!fitsField(translation)}
       onSpeak={speak}

@@ -14,7 +14,7 @@ import { SettingsLine } from './SettingsLine';
 import { SettingsSection } from './SettingsSection';
 import { SpeechRate } from './SpeechRate';
 
-export default function PreferencesScreen() {
+export default function SettingsScreen() {
   const { t, ownName } = useMessages();
   const router = useRouter();
   return (

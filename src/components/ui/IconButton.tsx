@@ -2,29 +2,29 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { corner, glyph } from '@/theme/metrics';
+import { corner, iconSize } from '@/theme/metrics';
 
 import { Tappable, type TappableProps } from './Tappable';
 
-interface GlyphButtonProps extends TappableProps {
+interface IconButtonProps extends TappableProps {
   icon: LucideIcon;
   label: string;
   color: string;
-  iconSize?: number;
+  size?: number;
 }
 
-export function GlyphButton({
+export function IconButton({
   icon: Icon,
   label,
   color,
-  iconSize = glyph.bar,
+  size = iconSize.bar,
   style,
   ...props
-}: GlyphButtonProps) {
+}: IconButtonProps) {
   // Icons are costly to draw, and each keystroke of a search relabels them all.
   const picture = useMemo(
-    () => <Icon size={iconSize} color={color} />,
-    [Icon, iconSize, color],
+    () => <Icon size={size} color={color} />,
+    [Icon, size, color],
   );
   return (
     <Tappable {...props} aria-label={label} style={[styles.round, style]}>

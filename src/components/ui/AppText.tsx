@@ -4,9 +4,9 @@ import { useMessages } from '@/i18n/useMessages';
 import { palette } from '@/theme/palette';
 import type { TextVariant } from '@/theme/textStyles';
 
-import { directionMark, inLanguage } from './inLanguage';
+import { directionMark, languageTextProps } from './languageTextProps';
 
-interface WordingProps extends TextProps {
+interface AppTextProps extends TextProps {
   children: string;
   variant?: TextVariant;
   color?: string;
@@ -17,18 +17,18 @@ interface WordingProps extends TextProps {
 }
 
 /** All text on screen. */
-export function Wording({
+export function AppText({
   children,
   variant = 'body',
-  color = palette.ink,
+  color = palette.text,
   language,
   marks = [],
   style,
   ...textProps
-}: WordingProps) {
+}: AppTextProps) {
   const { locale } = useMessages();
   const tag = language ?? locale;
-  const written = inLanguage(tag, variant);
+  const written = languageTextProps(tag, variant);
   const lineStart = directionMark(children, tag);
   // Unmarked and marked pieces take turns.
   const pieces = [0, ...marks.flat()].map((start, at, cuts) => {

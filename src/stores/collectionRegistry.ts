@@ -3,10 +3,13 @@ import type { CopiedCollection } from '@/phrasebook/model';
 
 import { type CollectionStore, createCollectionStore } from './collectionStore';
 
-export type Library = ReturnType<typeof createLibrary>;
+export type CollectionRegistry = ReturnType<typeof createCollectionRegistry>;
 
 /** All collections. Each has one store, so every screen sees the same phrases. */
-export function createLibrary(storage: Storage, lastId: string | null = null) {
+export function createCollectionRegistry(
+  storage: Storage,
+  lastId: string | null = null,
+) {
   const stores = new Map<string, CollectionStore>();
 
   return {
