@@ -3,7 +3,7 @@ import { CHINA, SPAIN } from '@/test/samples';
 
 import { launchWith } from './support/phrasebookFile';
 import { press } from './support/pointer';
-import { boxOf, button, sources, tap } from './support/steps';
+import { boxOf, button, pick, sources, tap } from './support/steps';
 import { expect, test } from './support/test';
 
 for (const [locale, distance] of [
@@ -75,4 +75,19 @@ test('a finger on a card scrolls the list, however slow, slanting or short', asy
     await expect(page.getByRole('dialog')).toHaveCount(0);
     expect((await boxOf(card)).y).toBeLessThan(before.y - 10);
   }
+});
+
+test('the language picker opens at the current choice, with a row cut to show more', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await pick(page, 'first-language', 'tr');
+  await tap(page.getByTestId('first-language'));
+  await expect(page.getByTestId('language-tr')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('language-ar')).not.toBeInViewport();
+  const [list, row] = [
+    await boxOf(page.getByRole('radiogroup')),
+    await boxOf(page.getByTestId('language-tr')),
+  ];
+  expect(list.height % row.height).toBe(row.height / 2);
 });

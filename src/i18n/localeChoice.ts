@@ -1,4 +1,5 @@
 import { isLangCode, type LangCode } from '@/phrasebook/languages';
+import { parseLanguageTag } from '@/phrasebook/languageTag';
 
 import { type Locale, LOCALES } from './locales';
 
@@ -6,8 +7,7 @@ const TRADITIONAL_REGIONS = ['tw', 'hk', 'mo'];
 
 /** A device tag's language, in our spelling: `zh-TW` is `zh-Hant`, `in` is `id`. */
 function languageOf(deviceTag: string): string {
-  const [language = '', ...subtags] = deviceTag.toLowerCase().split(/[-_]/);
-  if (language === 'in') return 'id';
+  const { language, subtags } = parseLanguageTag(deviceTag);
   if (language !== 'zh') return language;
   const isTraditional =
     subtags.includes('hant') ||

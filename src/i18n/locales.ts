@@ -52,7 +52,8 @@ export const LOCALES = {
   ar: { catalog: ar, pluralForm: arabicPlural },
   fr: { catalog: fr, pluralForm: withMillions(singularUpToOne) },
   bn: { catalog: bn, pluralForm: singularUpToOne },
-  pt: { catalog: pt, pluralForm: withMillions(singularUpToOne) },
+  // CLDR has “0 frase”, which nobody says.
+  pt: { catalog: pt, pluralForm: withMillions(singularAtOne) },
   ru: { catalog: ru, pluralForm: russianPlural },
   id: { catalog: id, pluralForm: noPlural },
 } satisfies Record<string, LocaleData>;

@@ -59,6 +59,7 @@ describe('counts', () => {
     ['fr', 0, '0\u00a0phrase'],
     ['fr', 1_000_000, '1\u202f000\u202f000 de phrases'],
     ['es', 1_000_000, '1.000.000 de frases'],
+    ['pt', 0, '0 frases'],
     ['pt', 1_000_001, '1.000.001 frases'],
     ['id', 1200, '1.200 frasa'],
   ])('%s for %d is %s', (locale, count, expected) => {
@@ -66,7 +67,7 @@ describe('counts', () => {
   });
 
   test('a form that a catalog leaves out falls back to `other`', () => {
-    expect(messagesFor('bn').plural('phraseCount', 1)).toBe('১টি বাক্যাংশ');
+    expect(messagesFor('bn').plural('phraseCount', 1)).toBe('১টি বাক্য');
   });
 
   test.each([

@@ -128,26 +128,25 @@ export const ar: Catalog<'zero' | 'one' | 'two' | 'few' | 'many'> = {
     save: 'حفظ',
     sourceLabel: 'العبارة باللغة {language}',
     translationLabel: 'الترجمة إلى {language}',
-    readingLabel: 'النقل الحرفي من {language}',
-    readingPlaceholder: 'اختياري، بأحرف لاتينية',
+    readingLabel: 'نطق {language} بأحرف لاتينية',
+    readingPlaceholder: 'اختياري',
     sourceTooLong: 'العبارة طويلة جدًا. الحد الأقصى لعدد الأحرف هو {limit}.',
     translationTooLong:
       'الترجمة طويلة جدًا. الحد الأقصى لعدد الأحرف هو {limit}.',
-    readingTooLong:
-      'النقل الحرفي طويل جدًا. الحد الأقصى لعدد الأحرف هو {limit}.',
+    readingTooLong: 'النطق طويل جدًا. الحد الأقصى لعدد الأحرف هو {limit}.',
     // A slash would join the numbers into one left-to-right run.
     characterCount: '{count} من {limit}',
     use: 'استخدام',
     useSource: 'استخدام العبارة المقترحة',
     useTranslation: 'استخدام الترجمة المقترحة',
-    useReading: 'استخدام النقل الحرفي المقترح',
+    useReading: 'استخدام النطق المقترح',
     suggested: 'نص مقترح',
     checkSource: 'تغيّرت الترجمة. راجع العبارة',
     checkTranslation: 'تغيّرت العبارة. راجع الترجمة',
-    checkReading: 'تغيّر النص. راجع النقل الحرفي',
+    checkReading: 'تغيّر النص. راجع النطق',
     saveAgainToKeep: 'لم يتم الحفظ. احفظ مرة أخرى لإبقاء النص كما هو',
-    noReadingTooLong: 'لا يوجد نقل حرفي: سيكون طويلًا جدًا',
-    noReadingMade: 'يتعذّر إنشاء نقل حرفي لهذا النص',
+    noReadingTooLong: 'لم يُكتب النطق: سيكون طويلًا جدًا',
+    noReadingMade: 'تتعذّر كتابة نطق هذا النص',
     readingMayBeOff: 'قد يحتاج إلى تصحيح',
     translationUnsupported:
       'الترجمة التلقائية غير متاحة لزوج اللغات هذا على هذا الجهاز',
@@ -212,7 +211,7 @@ export const ar: Catalog<'zero' | 'one' | 'two' | 'few' | 'many'> = {
     version: 'الإصدار {version}',
     aboutOfflineTitle: 'يعمل دون اتصال',
     aboutOffline:
-      'تُحفظ عباراتك على هذا الجهاز. لا تحتاج القوائم والبحث والتعديل والنقل الحرفي إلى اتصال بالإنترنت، ولا يلزم الاتصال إلا لتنزيل حزمة لغة أو صوت.',
+      'تُحفظ عباراتك على هذا الجهاز. لا تحتاج القوائم والبحث والتعديل والنطق إلى اتصال بالإنترنت، ولا يلزم الاتصال إلا لتنزيل حزمة لغة أو صوت.',
     aboutPrivacyTitle: 'الخصوصية',
     aboutPrivacy:
       'لا يوجد حساب، ولا يجمع التطبيق أي بيانات ولا يرسلها. يشمل النسخ الاحتياطي لهاتفك عباراتك إذا كان مفعّلًا. ولا توجد نسخ أخرى غير التي تحفظها بنفسك، ويستطيع قراءتها كل من يحصل على الملف. على iPhone، قد تسجّل Apple اللغات التي يترجم بينها التطبيق، لكنها لا تسجّل النص.',
@@ -222,12 +221,12 @@ export const ar: Catalog<'zero' | 'one' | 'two' | 'few' | 'many'> = {
     aboutVoicesTitle: 'الأصوات',
     aboutVoices:
       'تُنطق العبارات بالأصوات المثبّتة على هذا الجهاز فقط، ولا تُستخدم أصوات عبر الإنترنت أبدًا.',
-    aboutReadingsTitle: 'النقل الحرفي',
+    aboutReadingsTitle: 'النطق بأحرف لاتينية',
     aboutReadings:
-      'يحوّل النقل الحرفي الكتابة إلى أحرف لاتينية، وقد لا يطابق نطق الكلمات. يعرض نظام البينيين النغمات كما ترد في القاموس. يمكنك تصحيح النقل الحرفي في أي وقت.',
+      'يُكتب النطق بتحويل النص إلى أحرف لاتينية، وقد لا يطابق لفظ الكلمات. يعرض نظام البينيين النغمات كما ترد في القاموس، إلا 一 و不 فكما يُلفظان. يمكنك تصحيح النطق في أي وقت.',
     aboutCreditsTitle: 'شكر وتقدير',
     // Left-to-right marks keep © and the dot of “Inc.” with their Latin names.
     aboutCredits:
-      'البينيين مقتبس بتصرّف من قاموس CC-CEDICT الذي تنشره MDBG بترخيص CC BY-SA 4.0، ومن Unihan Database وحقوقها \u200e© Unicode, Inc.\u200e بترخيص Unicode License. يُعرض النقل الحرفي بخط Noto Sans وحقوقه \u200e© The Noto Project Authors بترخيص SIL Open Font License 1.1. الأيقونات من Lucide بترخيص ISC License.',
+      'البينيين مقتبس بتصرّف من قاموس CC-CEDICT الذي تنشره MDBG بترخيص CC BY-SA 4.0، ومن Unihan Database وحقوقها \u200e© Unicode, Inc.\u200e بترخيص Unicode License. تكرار الكلمات من jieba وحقوقه \u200e© Sun Junyi بترخيص MIT License. يُعرض النطق بخط Noto Sans وحقوقه \u200e© The Noto Project Authors بترخيص SIL Open Font License 1.1. الأيقونات من Lucide بترخيص ISC License.',
   },
 };

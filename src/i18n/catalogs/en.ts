@@ -212,9 +212,9 @@ export const en = {
       'Phrases are spoken only by voices installed on this device, never by online ones.',
     aboutReadingsTitle: 'Readings',
     aboutReadings:
-      'A reading converts a script to Latin letters and may not match how the words are said. Pinyin shows dictionary tones. You can always correct a reading.',
+      'A reading converts a script to Latin letters and may not match how the words are said. Pinyin shows dictionary tones, except that 一 and 不 are marked as said. You can always correct a reading.',
     aboutCreditsTitle: 'Credits',
     aboutCredits:
-      'Pinyin is adapted from CC-CEDICT, published by MDBG (CC BY-SA 4.0), and the Unihan Database, © Unicode, Inc. (Unicode License). Readings are set in Noto Sans, © The Noto Project Authors (SIL Open Font License 1.1). Icons are by Lucide (ISC License).',
+      'Pinyin is adapted from CC-CEDICT, published by MDBG (CC BY-SA 4.0), and the Unihan Database, © Unicode, Inc. (Unicode License), with word counts from jieba, © Sun Junyi (MIT License). Readings are set in Noto Sans, © The Noto Project Authors (SIL Open Font License 1.1). Icons are by Lucide (ISC License).',
   },
 } as const;

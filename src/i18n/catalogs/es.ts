@@ -221,9 +221,9 @@ export const es: Catalog<'one' | 'many'> = {
       'Las frases solo se leen con las voces instaladas en este dispositivo, nunca con voces en línea.',
     aboutReadingsTitle: 'Transcripciones',
     aboutReadings:
-      'Una transcripción pasa otra escritura a letras latinas y puede no coincidir con la pronunciación. El pinyin muestra los tonos del diccionario. Siempre puedes corregir una transcripción.',
+      'Una transcripción pasa otra escritura a letras latinas y puede no coincidir con la pronunciación. El pinyin muestra los tonos del diccionario, salvo en 一 y 不, que se marcan como se dicen. Siempre puedes corregir una transcripción.',
     aboutCreditsTitle: 'Créditos',
     aboutCredits:
-      'El pinyin es una adaptación de CC-CEDICT, publicado por MDBG (CC BY-SA 4.0), y de Unihan Database, © Unicode, Inc. (Unicode License). Las transcripciones usan la fuente Noto Sans, © The Noto Project Authors (SIL Open Font License 1.1). Los iconos son de Lucide (ISC License).',
+      'El pinyin es una adaptación de CC-CEDICT, publicado por MDBG (CC BY-SA 4.0), y de Unihan Database, © Unicode, Inc. (Unicode License), con frecuencias de palabras de jieba, © Sun Junyi (MIT License). Las transcripciones usan la fuente Noto Sans, © The Noto Project Authors (SIL Open Font License 1.1). Los iconos son de Lucide (ISC License).',
   },
 };

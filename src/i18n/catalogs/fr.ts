@@ -118,8 +118,8 @@ export const fr: Catalog<'one' | 'many'> = {
     speechFailed: 'Impossible de lire cette phrase',
 
     // Phrase editor
-    newPhrase: 'Ajouter',
-    editPhrase: 'Modifier',
+    newPhrase: 'Nouvelle phrase',
+    editPhrase: 'Modification',
     save: 'Enregistrer',
     sourceLabel: 'Phrase en {language}',
     translationLabel: 'Traduction en {language}',
@@ -170,7 +170,7 @@ export const fr: Catalog<'one' | 'many'> = {
     interfaceLanguageDetail:
       'Suit celle de l’appareil. Modifiez-la dans les paramètres système.',
     speech: 'Synthèse vocale',
-    speechRate: 'Débit vocal',
+    speechRate: 'Vitesse de lecture',
     slower: 'Plus lent',
     faster: 'Plus rapide',
     normalRate: '{rate} (normal)',
@@ -223,9 +223,9 @@ export const fr: Catalog<'one' | 'many'> = {
       'Les phrases ne sont lues que par les voix installées sur cet appareil, jamais par des voix en ligne.',
     aboutReadingsTitle: 'Transcriptions',
     aboutReadings:
-      'Une transcription convertit une écriture en lettres latines et ne reflète pas toujours la prononciation. Le pinyin indique les tons du dictionnaire. Vous pouvez corriger une transcription à tout moment.',
+      'Une transcription convertit une écriture en lettres latines et ne reflète pas toujours la prononciation. Le pinyin indique les tons du dictionnaire, sauf pour 一 et 不, notés comme ils se disent. Vous pouvez corriger une transcription à tout moment.',
     aboutCreditsTitle: 'Crédits',
     aboutCredits:
-      'Le pinyin est adapté de CC-CEDICT, publié par MDBG (CC BY-SA 4.0), et de la base Unihan Database, © Unicode, Inc. (Unicode License). Les transcriptions sont composées en Noto Sans, © The Noto Project Authors (SIL Open Font License 1.1). Les icônes proviennent de Lucide (ISC License).',
+      'Le pinyin est adapté de CC-CEDICT, publié par MDBG (CC BY-SA 4.0), et de la base Unihan Database, © Unicode, Inc. (Unicode License), avec les fréquences de mots de jieba, © Sun Junyi (MIT License). Les transcriptions sont composées en Noto Sans, © The Noto Project Authors (SIL Open Font License 1.1). Les icônes proviennent de Lucide (ISC License).',
   },
 };

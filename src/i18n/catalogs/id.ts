@@ -17,7 +17,7 @@ export const id: Catalog = {
     it: 'Italia',
     ja: 'Jepang',
     ko: 'Korea',
-    pl: 'Polski',
+    pl: 'Polandia',
     'pt-BR': 'Portugis (Brasil)',
     ru: 'Rusia',
     es: 'Spanyol',
@@ -215,9 +215,9 @@ export const id: Catalog = {
       'Frasa hanya diucapkan oleh suara yang terinstal di perangkat ini, tidak pernah oleh suara online.',
     aboutReadingsTitle: 'Cara baca',
     aboutReadings:
-      'Cara baca mengubah suatu aksara menjadi huruf Latin dan mungkin tidak sesuai dengan pengucapannya. Pinyin menampilkan nada menurut kamus. Anda selalu dapat mengoreksi cara baca.',
+      'Cara baca mengubah suatu aksara menjadi huruf Latin dan mungkin tidak sesuai dengan pengucapannya. Pinyin menampilkan nada menurut kamus, kecuali 一 dan 不 yang mengikuti ucapan. Anda selalu dapat mengoreksi cara baca.',
     aboutCreditsTitle: 'Atribusi',
     aboutCredits:
-      'Pinyin diadaptasi dari CC-CEDICT, terbitan MDBG (CC BY-SA 4.0), dan Unihan Database, © Unicode, Inc. (Unicode License). Cara baca ditampilkan dengan Noto Sans, © The Noto Project Authors (SIL Open Font License 1.1). Ikon dibuat oleh Lucide (ISC License).',
+      'Pinyin diadaptasi dari CC-CEDICT, terbitan MDBG (CC BY-SA 4.0), dan Unihan Database, © Unicode, Inc. (Unicode License), dengan frekuensi kata dari jieba, © Sun Junyi (MIT License). Cara baca ditampilkan dengan Noto Sans, © The Noto Project Authors (SIL Open Font License 1.1). Ikon dibuat oleh Lucide (ISC License).',
   },
 };

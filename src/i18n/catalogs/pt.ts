@@ -221,9 +221,9 @@ export const pt: Catalog<'one' | 'many'> = {
       'As frases são faladas apenas por vozes instaladas neste dispositivo, nunca por vozes on-line.',
     aboutReadingsTitle: 'Transcrições',
     aboutReadings:
-      'Uma transcrição converte outra escrita em letras latinas e pode não corresponder à pronúncia. O pinyin mostra os tons do dicionário. Você sempre pode corrigir uma transcrição.',
+      'Uma transcrição converte outra escrita em letras latinas e pode não corresponder à pronúncia. O pinyin mostra os tons do dicionário, exceto em 一 e 不, marcados como são ditos. Você sempre pode corrigir uma transcrição.',
     aboutCreditsTitle: 'Créditos',
     aboutCredits:
-      'O pinyin é adaptado do CC-CEDICT, publicado pela MDBG (CC BY-SA 4.0), e do Unihan Database, © Unicode, Inc. (Unicode License). As transcrições usam a fonte Noto Sans, © The Noto Project Authors (SIL Open Font License 1.1). Os ícones são do Lucide (ISC License).',
+      'O pinyin é adaptado do CC-CEDICT, publicado pela MDBG (CC BY-SA 4.0), e do Unihan Database, © Unicode, Inc. (Unicode License), com frequências de palavras do jieba, © Sun Junyi (MIT License). As transcrições usam a fonte Noto Sans, © The Noto Project Authors (SIL Open Font License 1.1). Os ícones são do Lucide (ISC License).',
   },
 };

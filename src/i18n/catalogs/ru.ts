@@ -6,8 +6,8 @@ export const ru: Catalog<'one' | 'few' | 'many'> = {
 
   languages: {
     ar: 'арабский',
-    'zh-Hans': 'китайский (упрощенная)',
-    'zh-Hant': 'китайский (традиционная)',
+    'zh-Hans': 'китайский (упрощённый)',
+    'zh-Hant': 'китайский (традиционный)',
     nl: 'нидерландский',
     en: 'английский',
     fr: 'французский',
@@ -120,7 +120,7 @@ export const ru: Catalog<'one' | 'few' | 'many'> = {
 
     // Phrase editor
     newPhrase: 'Новая фраза',
-    editPhrase: 'Правка',
+    editPhrase: 'Правка фразы',
     save: 'Сохранить',
     sourceLabel: 'Фраза: {language}',
     translationLabel: 'Перевод: {language}',
@@ -130,10 +130,10 @@ export const ru: Catalog<'one' | 'few' | 'many'> = {
     translationTooLong: 'Перевод слишком длинный. Максимум символов: {limit}.',
     readingTooLong: 'Транскрипция слишком длинная. Максимум символов: {limit}.',
     characterCount: '{count}/{limit}',
-    use: 'Вставить',
-    useSource: 'Вставить предложенную фразу',
-    useTranslation: 'Вставить предложенный перевод',
-    useReading: 'Вставить предложенную транскрипцию',
+    use: 'Принять',
+    useSource: 'Принять предложенную фразу',
+    useTranslation: 'Принять предложенный перевод',
+    useReading: 'Принять предложенную транскрипцию',
     suggested: 'Из подсказки',
     checkSource: 'Перевод изменился. Проверьте фразу',
     checkTranslation: 'Фраза изменилась. Проверьте перевод',
@@ -219,9 +219,9 @@ export const ru: Catalog<'one' | 'few' | 'many'> = {
       'Фразы озвучиваются только голосами, установленными на этом устройстве. Сетевые голоса не используются.',
     aboutReadingsTitle: 'Транскрипция',
     aboutReadings:
-      'Транскрипция передаёт текст латинскими буквами и может не совпадать с произношением. В пиньине указаны словарные тоны. Транскрипцию всегда можно исправить.',
+      'Транскрипция передаёт текст латинскими буквами и может не совпадать с произношением. В пиньине указаны словарные тоны, а для 一 и 不 — те, что звучат. Транскрипцию всегда можно исправить.',
     aboutCreditsTitle: 'Благодарности',
     aboutCredits:
-      'Пиньинь основан на переработанных данных словаря CC-CEDICT, который публикует MDBG (CC BY-SA 4.0), и Unihan Database, © Unicode, Inc. (Unicode License). Транскрипция набрана шрифтом Noto Sans, © The Noto Project Authors (SIL Open Font License 1.1). Значки\u00a0— Lucide (ISC License).',
+      'Пиньинь основан на переработанных данных словаря CC-CEDICT, который публикует MDBG (CC BY-SA 4.0), и Unihan Database, © Unicode, Inc. (Unicode License). Частоты слов взяты из jieba, © Sun Junyi (MIT License). Транскрипция набрана шрифтом Noto Sans, © The Noto Project Authors (SIL Open Font License 1.1). Значки\u00a0— Lucide (ISC License).',
   },
 };

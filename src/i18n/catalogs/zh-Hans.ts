@@ -28,10 +28,10 @@ export const zhHans: Catalog = {
 
   plural: {
     phraseCount: {
-      other: '{count} 条短语',
+      other: '{count} 条常用语',
     },
     deleteCollectionWarning: {
-      other: '其中的 {count} 条短语也将一并删除。此操作无法撤销。',
+      other: '其中的 {count} 条常用语也将一并删除。此操作无法撤销。',
     },
   },
 
@@ -48,29 +48,29 @@ export const zhHans: Catalog = {
 
     // Failures
     saveFailed: '无法保存，请重试',
-    openFailed: '无法打开你的短语手册',
+    openFailed: '无法打开你的常用语手册',
     openUnreachable: '此设备的存储没有响应。未做任何更改。',
     openInOtherTab:
       '它可能已在另一个标签页中打开。请关闭该标签页后重试。未做任何更改。',
     openUnreadable:
-      '文件已损坏，其中的短语都无法读取。无论如何选择，该文件都会保留。',
+      '文件已损坏，其中的常用语都无法读取。无论如何选择，该文件都会保留。',
     openNewer: '它由此应用的较新版本保存。请更新应用后再打开。未做任何更改。',
     openUnwritable:
       '设备的存储空间可能不足。请释放一些空间后重试。未丢失任何内容。',
     startAfresh: '重新开始',
     repairInstead: '没有更新？修复文件',
-    recoveredAll: '你的短语手册曾损坏。已找回 {phrases}，没有丢失。',
-    recoveredSome: '你的短语手册曾损坏。已找回 {phrases}，但可能有部分丢失。',
+    recoveredAll: '你的常用语手册曾损坏。已找回 {phrases}，没有丢失。',
+    recoveredSome: '你的常用语手册曾损坏。已找回 {phrases}，但可能有部分丢失。',
     noRoomToRepair: '请释放一些空间并重新启动应用，在此之前无法保存。',
-    readFailed: '无法加载你的短语',
+    readFailed: '无法加载你的常用语',
     nothingChanged: '未做任何更改。',
     screenFailed: '出了点问题',
-    screenFailedDetail: '已保存的短语不受影响。',
-    backToCollections: '返回短语集',
+    screenFailedDetail: '已保存的常用语不受影响。',
+    backToCollections: '返回语句集',
 
     // Choose pair
     choosePair: '选择语言',
-    choosePairIntro: '用第一种语言写下短语，并保存第二种语言的译文。',
+    choosePairIntro: '用第一种语言写下常用语，并保存第二种语言的译文。',
     firstLanguage: '第一种语言',
     secondLanguage: '第二种语言',
     chooseLanguage: '选择一种语言',
@@ -78,24 +78,24 @@ export const zhHans: Catalog = {
     continue: '继续',
 
     // Collections
-    collections: '短语集',
-    noCollections: '还没有短语集',
-    newPair: '新建语言对',
+    collections: '语句集',
+    noCollections: '还没有语句集',
+    newPair: '新建语句集',
     deleteCollectionTitle: '要删除“{pair}”吗？',
-    deleteCollectionHint: '滑动或长按短语集即可将其删除。',
+    deleteCollectionHint: '滑动或长按语句集即可将其删除。',
 
     // Phrase list
-    search: '搜索短语',
+    search: '搜索常用语',
     clearSearch: '清除搜索内容',
     noMatches: '无匹配结果',
-    noPhrases: '还没有短语。点按 + 即可添加',
-    addPhrase: '添加短语',
-    showPhraseHint: '放大显示此短语',
+    noPhrases: '还没有常用语。点按 + 即可添加',
+    addPhrase: '添加常用语',
+    showPhraseHint: '放大显示此常用语',
     play: '播放：{phrase}',
     stopPlaying: '停止播放：{phrase}',
     reorder: '调整顺序：{phrase}',
     reorderHint: '长按后拖动',
-    reorderOffInSearch: '清除搜索内容后可调整短语顺序',
+    reorderOffInSearch: '清除搜索内容后可调整常用语顺序',
     moveUp: '上移',
     moveDown: '下移',
     moveToTop: '置顶',
@@ -103,17 +103,17 @@ export const zhHans: Catalog = {
     edit: '编辑',
     movedTo: '已移到第 {position} 位，共 {total} 条',
     noVoice: '未安装{language}语音',
-    speechFailed: '无法播放此短语',
+    speechFailed: '无法播放此常用语',
 
     // Phrase editor
-    newPhrase: '新建短语',
-    editPhrase: '编辑短语',
+    newPhrase: '新建常用语',
+    editPhrase: '编辑常用语',
     save: '保存',
-    sourceLabel: '{language}短语',
+    sourceLabel: '{language}原文',
     translationLabel: '{language}译文',
     readingLabel: '{language}读音',
     readingPlaceholder: '选填，使用拉丁字母',
-    sourceTooLong: '短语过长，最多 {limit} 个字符。',
+    sourceTooLong: '原文过长，最多 {limit} 个字符。',
     translationTooLong: '译文过长，最多 {limit} 个字符。',
     readingTooLong: '读音过长，最多 {limit} 个字符。',
     characterCount: '{count}/{limit}',
@@ -129,15 +129,15 @@ export const zhHans: Catalog = {
     noReadingTooLong: '没有读音：读音会超出长度限制',
     noReadingMade: '无法为这段文字生成读音',
     readingMayBeOff: '可能需要修正',
-    translationUnsupported: '此设备不支持该语言对的自动翻译',
+    translationUnsupported: '此设备不支持这两种语言之间的自动翻译',
     packNeeded: '需要语言包',
     download: '下载',
     downloading: '正在下载…',
     downloadFailed: '无法下载语言包。需要网络连接。',
     downloadInSettings: '请打开手机的“设置”，搜索“翻译”，然后下载这两种语言。',
     suggestionUnavailable: '暂时无法提供建议',
-    deletePhrase: '删除短语',
-    deletePhraseTitle: '要删除此短语吗？',
+    deletePhrase: '删除常用语',
+    deletePhraseTitle: '要删除此常用语吗？',
     cannotBeUndone: '此操作无法撤销。',
     discardTitle: '要放弃更改吗？',
     discardDetail: '你的更改尚未保存。',
@@ -178,9 +178,9 @@ export const zhHans: Catalog = {
       '此文件不是 UTF-8 编码的备份。如果编辑过，请以 UTF-8 重新保存。',
     backupIncomplete: '此备份不完整或已损坏。',
     backupNewer: '此备份来自较新的版本，请更新应用后再恢复。',
-    backupBadCollection: '此备份中第 {collection} 个短语集的语言或内容无效。',
+    backupBadCollection: '此备份中第 {collection} 个语句集的语言或内容无效。',
     backupBadPhrase:
-      '此备份中第 {collection} 个短语集的第 {phrase} 条为空或过长。',
+      '此备份中第 {collection} 个语句集的第 {phrase} 条为空或过长。',
     backupUnreadable: '无法读取此文件，请重试',
 
     // About
@@ -188,20 +188,20 @@ export const zhHans: Catalog = {
     version: '版本 {version}',
     aboutOfflineTitle: '离线可用',
     aboutOffline:
-      '你的短语保存在此设备上。列表、搜索、编辑和读音均无需联网，只有下载语言包或语音时才需要。',
+      '你的常用语保存在此设备上。列表、搜索、编辑和读音均无需联网，只有下载语言包或语音时才需要。',
     aboutPrivacyTitle: '隐私',
     aboutPrivacy:
-      '无需账户，此应用不会收集或发送任何数据。如果手机开启了系统备份，备份中会包含你的短语。除此之外，只有你自己保存的备份文件，任何拿到该文件的人都能读取。在 iPhone 上，Apple 可能会记录应用翻译了哪些语言，但不会记录文本。',
+      '无需账户，此应用不会收集或发送任何数据。如果手机开启了系统备份，备份中会包含你的常用语。除此之外，只有你自己保存的备份文件，任何拿到该文件的人都能读取。在 iPhone 上，Apple 可能会记录应用翻译了哪些语言，但不会记录文本。',
     aboutTranslationTitle: '翻译',
     aboutTranslation:
-      '建议来自设备自带的翻译功能，取决于设备、系统、语言对和已下载的语言包，可能有误。',
+      '建议来自设备自带的翻译功能，取决于设备、系统、所选语言和已下载的语言包，可能有误。',
     aboutVoicesTitle: '语音',
-    aboutVoices: '短语只会由此设备上已安装的语音朗读，绝不使用在线语音。',
+    aboutVoices: '常用语只会由此设备上已安装的语音朗读，绝不使用在线语音。',
     aboutReadingsTitle: '读音',
     aboutReadings:
-      '读音是将其他文字转写为拉丁字母的结果，可能与实际发音不同。拼音标注的是词典中的声调。你可以随时修正读音。',
+      '读音是将其他文字转写为拉丁字母的结果，可能与实际发音不同。拼音标注的是词典中的声调，“一”和“不”按变调标注。你可以随时修正读音。',
     aboutCreditsTitle: '致谢',
     aboutCredits:
-      '拼音改编自 MDBG 发布的 CC-CEDICT（CC BY-SA 4.0）以及 Unihan Database，© Unicode, Inc.（Unicode License）。读音使用 Noto Sans 字体，© The Noto Project Authors（SIL Open Font License 1.1）。图标来自 Lucide（ISC License）。',
+      '拼音改编自 MDBG 发布的 CC-CEDICT（CC BY-SA 4.0）以及 Unihan Database，© Unicode, Inc.（Unicode License）。词频来自 jieba，© Sun Junyi（MIT License）。读音使用 Noto Sans 字体，© The Noto Project Authors（SIL Open Font License 1.1）。图标来自 Lucide（ISC License）。',
   },
 };

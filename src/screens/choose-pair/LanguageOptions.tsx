@@ -1,6 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ComponentRef, useRef } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Dialog } from '@/components/ui/Dialog';
@@ -10,6 +16,9 @@ import { useMessages } from '@/i18n/useMessages';
 import type { LangCode } from '@/phrasebook/languages';
 import { iconSize, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
+import { textStyle } from '@/theme/textStyles';
+
+const SHARE_OF_SCREEN = 0.65;
 
 interface LanguageOptionsProps {
   label: string;
@@ -20,7 +29,23 @@ interface LanguageOptionsProps {
 
 export function LanguageOptions(props: LanguageOptionsProps) {
   const { label, value, onChoose, onDismiss } = props;
-  const { t, languageTitle, languagesByName } = useMessages();
+  const { t, locale, languageTitle, languagesByName } = useMessages();
+  const { height, fontScale } = useWindowDimensions();
+  const list = useRef<ComponentRef<typeof ScrollView>>(null);
+  const languages = languagesByName();
+  const rowHeight = Math.max(
+    size.control,
+    textStyle('body', locale).lineHeight * fontScale + 2 * space.s,
+  );
+  const wholeRows = Math.floor((SHARE_OF_SCREEN * height) / rowHeight);
+
+  function showChoice() {
+    const place = value ? languages.indexOf(value) : 0;
+    const y = Math.max(0, place - Math.floor(wholeRows / 2)) * rowHeight;
+    list.current?.scrollTo({ y, animated: false });
+    list.current?.flashScrollIndicators();
+  }
+
   return (
     <Dialog label={label} onDismiss={onDismiss}>
       <View style={[styles.row, styles.heading]}>
@@ -34,8 +59,16 @@ export function LanguageOptions(props: LanguageOptionsProps) {
           onPress={onDismiss}
         />
       </View>
-      <ScrollView role="radiogroup" aria-label={label}>
-        {languagesByName().map(lang => {
+      <ScrollView
+        ref={list}
+        role="radiogroup"
+        aria-label={label}
+        persistentScrollbar
+        // A row cut in half shows that there are more.
+        style={{ maxHeight: (wholeRows + 0.5) * rowHeight }}
+        onContentSizeChange={showChoice}
+      >
+        {languages.map(lang => {
           const isChosen = lang === value;
           return (
             <Tappable

@@ -73,3 +73,10 @@ test('only the cards near the screen are drawn', async () => {
   await tap('Back');
   expect(screen.getAllByRole('button', { name: /0 phrases/ })).toHaveLength(10);
 });
+
+test('deleting an empty collection speaks of no phrases', async () => {
+  await launchApp({ collections: [{ ...SPAIN, phrases: [] }] });
+  await tap('Back');
+  await screenReaderAction(button(/Spanish/), 'delete');
+  expect(screen.getByText("This can't be undone.")).toBeOnTheScreen();
+});

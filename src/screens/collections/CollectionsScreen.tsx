@@ -86,7 +86,11 @@ function CollectionsBody() {
       {pendingDelete && (
         <ConfirmDialog
           title={t('deleteCollectionTitle', { pair: pairName(pendingDelete) })}
-          detail={plural('deleteCollectionWarning', pendingDelete.phraseCount)}
+          detail={
+            pendingDelete.phraseCount === 0
+              ? t('cannotBeUndone')
+              : plural('deleteCollectionWarning', pendingDelete.phraseCount)
+          }
           keepLabel={t('cancel')}
           destroyLabel={t('delete')}
           onKeep={() => setPendingDelete(null)}
