@@ -34,6 +34,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
+  experiments: { typedRoutes: true },
   web: { output: 'single', favicon: './assets/icons/favicon.png' },
   plugins: [
     // Without async routes, a screen that was never visited still opens offline.

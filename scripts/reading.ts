@@ -1,7 +1,8 @@
-import { isChinese, LANGUAGES, type LangCode } from '@/phrasebook/languages';
+import { LANGUAGES, type LangCode } from '@/phrasebook/languages';
 import { cleanText } from '@/phrasebook/phraseText';
+import { readingSideOf } from '@/phrasebook/readingSide';
 import { createTransliterator } from '@/romanization/createTransliterator';
-import { toPinyin } from '@/romanization/pinyin/toPinyin';
+import { readingOf } from '@/romanization/readingSuggester';
 
 import { readLines } from './readingLines';
 
@@ -13,11 +14,8 @@ void readLines({
     'Prints the reading of each line of standard input, as a device with no\n' +
     'transliteration gets it. The line is empty where there is none.',
   accepts: (lang): lang is LangCode => LANGUAGES[lang].script === 'nonLatin',
-  async read(line, lang) {
-    const text = cleanText(line);
-    const reading = isChinese(lang)
-      ? toPinyin(text, lang)
-      : await builtIn.transliterate(text, lang);
-    return reading === text ? '' : reading;
+  read(line, secondLang) {
+    const side = readingSideOf({ firstLang: 'en', secondLang })!;
+    return readingOf(cleanText(line), side, builtIn);
   },
 });

@@ -13,22 +13,31 @@ import type { Transliterator } from './Transliterator';
 // The device answers a moment late, so asking at each key would blink the chip.
 const DEVICE_PAUSE_MS = 250;
 
+/** The reading of clean text; empty where there is none. */
+export async function readingOf(
+  text: string,
+  { lang, isPinyin }: ReadingSide,
+  transliterator: Transliterator,
+): Promise<string> {
+  const reading = cleanText(
+    isPinyin
+      ? toPinyin(text, lang)
+      : await withTimeout(ANSWER_TIME_LIMIT_MS, () =>
+          transliterator.transliterate(text, lang),
+        ),
+  );
+  return reading === text ? '' : reading;
+}
+
 export function createReadingSuggester(
   transliterator: Transliterator,
-  { lang, isPinyin }: ReadingSide,
+  side: ReadingSide,
   onAnswer: (answer: Answer) => void,
 ) {
-  async function read(text: string): Promise<string> {
-    if (isTooLong(text)) return '';
-    const reading = cleanText(
-      isPinyin
-        ? toPinyin(text, lang)
-        : await withTimeout(ANSWER_TIME_LIMIT_MS, () =>
-            transliterator.transliterate(text, lang),
-          ),
-    );
-    return reading === text ? '' : reading;
-  }
-
-  return createDebouncedRequest(isPinyin ? 0 : DEVICE_PAUSE_MS, read, onAnswer);
+  return createDebouncedRequest(
+    side.isPinyin ? 0 : DEVICE_PAUSE_MS,
+    async text =>
+      isTooLong(text) ? '' : readingOf(text, side, transliterator),
+    onAnswer,
+  );
 }

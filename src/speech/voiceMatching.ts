@@ -1,42 +1,16 @@
 import { LANGUAGES, type LangCode } from '@/phrasebook/languages';
+import { parseLanguageTag } from '@/phrasebook/languageTag';
 
 import type { Voice } from './SpeechEngine';
 
-/** Three-letter codes from Android browsers, and Java's old one for Indonesian. */
-const LANGUAGE_ALIASES: Record<string, string> = {
-  ara: 'ar',
-  cmn: 'zh',
-  deu: 'de',
-  eng: 'en',
-  fra: 'fr',
-  hin: 'hi',
-  in: 'id',
-  ind: 'id',
-  ita: 'it',
-  jpn: 'ja',
-  kor: 'ko',
-  nld: 'nl',
-  pol: 'pl',
-  por: 'pt',
-  rus: 'ru',
-  spa: 'es',
-  tha: 'th',
-  tur: 'tr',
-  ukr: 'uk',
-  vie: 'vi',
-  zho: 'zh',
-};
-
-const CANTONESE = /^zho?-(.+-)?(hkg?|mo|mac|yue)(-|$)/;
+const CANTONESE = ['hk', 'hkg', 'mo', 'mac', 'yue'];
 const QUALITIES: Voice['quality'][] = ['enhanced', 'standard', 'novelty'];
 
 function parseTag(reported: string) {
-  const tag = reported.toLowerCase().replace(/_/g, '-');
-  const [code = '', ...details] = tag.split('-');
-  return {
-    language: CANTONESE.test(tag) ? 'yue' : (LANGUAGE_ALIASES[code] ?? code),
-    details,
-  };
+  const { language, subtags } = parseLanguageTag(reported);
+  const isCantonese =
+    language === 'zh' && subtags.some(subtag => CANTONESE.includes(subtag));
+  return { language: isCantonese ? 'yue' : language, details: subtags };
 }
 
 /** 0 for the exact tag, 1 for a variant from its region, 2 for the others. */

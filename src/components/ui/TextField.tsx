@@ -1,103 +1,34 @@
-import {
-  type ComponentRef,
-  type ReactNode,
-  type Ref,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
-import {
-  Platform,
-  StyleSheet,
-  TextInput,
-  type TextInputProps,
-  View,
-} from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
-import type { TextVariant } from '@/theme/textStyles';
 
 import { AppText } from './AppText';
 import { FieldLabel } from './FieldLabel';
-import { languageInputProps } from './languageTextProps';
+import { InputBox, type InputBoxProps } from './InputBox';
 import { Notice } from './Notice';
-import { surfaces } from './surfaces';
 
 // Phones grow a field with its text by themselves.
 const GROWS_IN_BROWSER: object =
   Platform.OS === 'web' ? { fieldSizing: 'content' } : {};
 
-export interface TextFieldHandle {
-  selectAllIfFocused(): void;
-}
-
-export interface TextFieldProps extends TextInputProps {
-  ref?: Ref<TextFieldHandle>;
+export interface TextFieldProps extends InputBoxProps {
   label: string;
-  language: string;
-  variant?: TextVariant;
   error?: string | null;
   counter?: string | null;
-  /** A button inside the box. */
-  atEnd?: ReactNode;
 }
 
-export function TextField({
-  ref,
-  label,
-  language,
-  variant = 'body',
-  error,
-  counter,
-  atEnd,
-  onFocus,
-  ...inputProps
-}: TextFieldProps) {
-  const [isFocused, setIsFocused] = useState(false);
-  const written = languageInputProps(language, variant);
-
-  const input = useRef<ComponentRef<typeof TextInput>>(null);
-  useImperativeHandle(ref, () => ({
-    selectAllIfFocused() {
-      const field = input.current;
-      if (!field || !isFocused) return;
-      if ('select' in field) (field as { select(): void }).select();
-      else field.setSelection(0, inputProps.value?.length ?? 0);
-    },
-  }));
-
+export function TextField({ label, error, counter, ...props }: TextFieldProps) {
   return (
     <View>
       <FieldLabel text={label} />
-      <View
-        style={[
-          surfaces.input,
-          isFocused && surfaces.focused,
-          !!error && surfaces.invalid,
-        ]}
-      >
-        <TextInput
-          {...inputProps}
-          {...written}
-          ref={input}
-          multiline
-          aria-label={label}
-          placeholderTextColor={palette.secondaryText}
-          style={[
-            surfaces.inputText,
-            written.style,
-            styles.text,
-            GROWS_IN_BROWSER,
-          ]}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={() => setIsFocused(false)}
-        />
-        {atEnd}
-      </View>
+      <InputBox
+        {...props}
+        multiline
+        aria-label={label}
+        isInvalid={!!error}
+        style={[styles.text, GROWS_IN_BROWSER]}
+      />
       {!!counter && (
         <View style={styles.footer}>
           {!!error && <Notice tone="error" text={error} style={styles.error} />}

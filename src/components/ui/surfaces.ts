@@ -27,12 +27,4 @@ export const surfaces = StyleSheet.create({
     borderColor: palette.danger,
     boxShadow: `0 0 0 1px ${palette.danger}`,
   },
-  // The box shows focus, so the browser's ring on the text inside is dropped.
-  inputText: {
-    flex: 1,
-    minWidth: 0,
-    color: palette.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
 });

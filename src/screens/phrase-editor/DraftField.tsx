@@ -1,15 +1,16 @@
 import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 
-import {
-  TextField,
-  type TextFieldHandle,
-  type TextFieldProps,
-} from '@/components/ui/TextField';
+import { type Input, selectAllIfFocused } from '@/components/ui/InputBox';
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { useMessages } from '@/i18n/useMessages';
 import type { FieldName } from '@/phrasebook/draft/field';
 import type { LangCode } from '@/phrasebook/languages';
-import { countCharacters, MAX_CHARACTERS } from '@/phrasebook/phraseText';
+import {
+  countCharacters,
+  isTooLong,
+  MAX_CHARACTERS,
+} from '@/phrasebook/phraseText';
 import type { EditorStore } from '@/stores/editorStore';
 
 import { FieldHints } from './FieldHints';
@@ -36,9 +37,9 @@ export function DraftField(props: DraftFieldProps) {
   const limit = MAX_CHARACTERS;
 
   // A fill that lands under the caret is selected, so that typing replaces it.
-  const input = useRef<TextFieldHandle>(null);
+  const input = useRef<Input>(null);
   const onAnswer = useEffectEvent(() => {
-    if (answer === taken) input.current?.selectAllIfFocused();
+    if (answer === taken) selectAllIfFocused(input.current, typed.length);
   });
   useLayoutEffect(() => onAnswer(), [answer]);
 
@@ -53,11 +54,10 @@ export function DraftField(props: DraftFieldProps) {
         variant={variant}
         value={typed}
         readOnly={step.name === 'writing'}
-        autoComplete="off"
         counter={
           count >= COUNTER_FROM ? t('characterCount', { count, limit }) : null
         }
-        error={count > limit ? t(tooLong, { limit }) : null}
+        error={isTooLong(clean) ? t(tooLong, { limit }) : null}
         onChangeText={text => editor.dispatch({ type: 'typed', field, text })}
       />
       <FieldHints editor={editor} field={field} language={language} />

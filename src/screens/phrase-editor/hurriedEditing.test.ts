@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { TextInput } from 'react-native';
 
@@ -166,9 +166,12 @@ test('a fill that lands in the focused field is selected whole', async () => {
   const setSelection = (TextInput.prototype.setSelection = jest.fn());
   await tap('Add phrase');
   await type(SOURCE, 'Hello');
-  await fireEvent(field(TRANSLATION), 'focus');
+  TextInput.prototype.isFocused.mockImplementation(function () {
+    return this.props.testID === 'translation';
+  });
   await wait(600);
   await tap('Use suggested translation');
+  TextInput.prototype.isFocused.mockReset();
   expect(setSelection.mock.calls).toEqual([[0, 2]]);
 });
 
