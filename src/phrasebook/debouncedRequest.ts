@@ -27,10 +27,10 @@ export function createDebouncedRequest(
     onAnswer({ madeFor, text });
   }
 
-  function askAfterPause(text: string) {
+  function askAfterPause(text: string, ms = pauseMs) {
     cancel();
-    if (pauseMs === 0) void askNow(text);
-    else if (text !== '') timer = setTimeout(() => askNow(text), pauseMs);
+    if (ms === 0) void askNow(text);
+    else if (text !== '') timer = setTimeout(() => askNow(text), ms);
   }
 
   return { askNow, askAfterPause, cancel };

@@ -30,6 +30,8 @@ import type { Translator } from '@/translation/Translator';
 // The most typing that a kill can take, and the least time between two writes.
 const KEEP_AFTER_MS = 250;
 
+const OPENING_MS = 100;
+
 interface Dependencies {
   pair: LanguagePair;
   saved: PhraseContent | null;
@@ -158,7 +160,11 @@ export function createEditorStore(dependencies: Dependencies) {
 
     start() {
       checkPacks();
-      askNow('reading');
+      // Loading the Pinyin dictionary would hold up the first paint.
+      suggesters.reading?.askAfterPause(
+        questionFor(store.getState().draft, 'reading'),
+        OPENING_MS,
+      );
       if (kept !== null) askNow(translatedField(store.getState().draft));
     },
 

@@ -51,7 +51,7 @@ export async function openEditor(
       saved ? book.store.update(id, content) : book.store.add(content),
   });
   store.start();
-  await wait(0);
+  await wait(100);
 
   const type = field => text => store.dispatch({ type: 'typed', field, text });
   const take = field => () => store.dispatch({ type: 'used', field });

@@ -35,6 +35,11 @@ export function nextEditorState(
   return { draft: next, step: afterChange(draft, next, step, event) };
 }
 
+/** From the start of a write, or once closed. */
+export function takesNoInput({ name }: Step): boolean {
+  return name === 'writing' || name === 'closed';
+}
+
 /** The question that a dialog is asking. */
 export function openQuestion(step: Step): 'delete' | 'discard' | null {
   return step.name === 'confirming' && step.action !== 'save'

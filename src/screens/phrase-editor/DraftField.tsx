@@ -13,6 +13,7 @@ import {
 } from '@/phrasebook/phraseText';
 import type { EditorStore } from '@/stores/editorStore';
 
+import { useIsLocked } from './EditorButtons';
 import { FieldHints } from './FieldHints';
 import { FIELDS } from './fields';
 
@@ -29,10 +30,9 @@ interface DraftFieldProps extends Partial<TextFieldProps> {
 export function DraftField(props: DraftFieldProps) {
   const { editor, field, lang, language = lang, ...inputProps } = props;
   const { t, languageName } = useMessages();
-  const { draft, step } = useStore(editor);
   const { testID, variant, label, tooLong } = FIELDS[field];
-  const { typed, clean, taken } = draft[field];
-  const answer = draft.answers[field];
+  const { typed, clean, taken } = useStore(editor, ({ draft }) => draft[field]);
+  const answer = useStore(editor, ({ draft }) => draft.answers[field]);
   const count = countCharacters(clean);
   const limit = MAX_CHARACTERS;
 
@@ -53,7 +53,7 @@ export function DraftField(props: DraftFieldProps) {
         language={language}
         variant={variant}
         value={typed}
-        readOnly={step.name === 'writing'}
+        readOnly={useIsLocked(editor)}
         counter={
           count >= COUNTER_FROM ? t('characterCount', { count, limit }) : null
         }

@@ -1,21 +1,21 @@
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { useMessages } from '@/i18n/useMessages';
-import { answerFor, questionFor } from '@/phrasebook/draft/draft';
 import type { FieldName } from '@/phrasebook/draft/field';
-import { fieldHoldingSave, isStale } from '@/phrasebook/draft/staleness';
 import type { EditorStore } from '@/stores/editorStore';
 import { palette } from '@/theme/palette';
 
 import { Chip } from './Chip';
 import { FIELDS } from './fields';
 import { HintArea } from './HintArea';
-import { chipFor, noticesFor, packFor } from './hints';
+import { chipFor, hintsFor } from './hints';
 
 interface FieldHintsProps {
   editor: EditorStore;
@@ -24,81 +24,75 @@ interface FieldHintsProps {
 }
 
 /** What stands under a field: its suggestion, or why it has none, and whether to check it. */
-export function FieldHints({ editor, field, language }: FieldHintsProps) {
+export const FieldHints = memo(function FieldHints(props: FieldHintsProps) {
+  const { editor, field, language } = props;
   const { t } = useMessages();
-  const { draft, step, packs } = useStore(editor);
-  const { testID, variant, useLabel, staleNotice } = FIELDS[field];
-  const offered = chipFor(draft, field);
-  const isInField = offered?.text === draft[field].clean;
-  const isRough = field === 'reading' && !draft.readingSide?.isPinyin;
-  const pack = packFor(draft, packs, field);
-  const isHoldingSave =
-    step.name === 'confirming' &&
-    step.action === 'save' &&
-    fieldHoldingSave(draft) === field;
-  const isWriting = step.name === 'writing';
-
-  const chip = offered ? (
-    <Chip
-      testID={`use-${testID}`}
-      aria-label={t(useLabel)}
-      text={t('use')}
-      icon={isInField ? Check : undefined}
-      isSelected={isInField}
-      disabled={isWriting}
-      onPress={() => editor.dispatch(offered.event)}
-    />
-  ) : (
-    field !== 'reading' &&
-    pack !== 'installed' &&
-    pack !== 'unsupported' && (
-      <Chip
-        text={t(pack === 'downloading' ? 'downloading' : 'download')}
-        icon={Download}
-        disabled={isWriting || pack === 'downloading'}
-        onPress={() => editor.downloadPack(field)}
-      />
-    )
+  const hints = useStore(
+    editor,
+    useShallow(state => hintsFor(state, field)),
   );
+  const { suggestion, notice, advice, isInField, pack } = hints;
+  const { testID, variant, useLabel, staleNotice } = FIELDS[field];
+
+  function takeSuggestion() {
+    const chip = chipFor(editor.getState().draft, field);
+    if (chip) editor.dispatch(chip.event);
+  }
+
+  const chip =
+    suggestion !== null ? (
+      <Chip
+        testID={`use-${testID}`}
+        aria-label={t(useLabel)}
+        text={t('use')}
+        icon={isInField ? Check : undefined}
+        isSelected={isInField}
+        onPress={takeSuggestion}
+      />
+    ) : (
+      field !== 'reading' &&
+      pack !== 'installed' &&
+      pack !== 'unsupported' && (
+        <Chip
+          text={t(pack === 'downloading' ? 'downloading' : 'download')}
+          icon={Download}
+          disabled={pack === 'downloading'}
+          onPress={() => editor.downloadPack(field)}
+        />
+      )
+    );
 
   return (
-    <HintArea
-      chip={chip}
-      isWaiting={questionFor(draft, field) !== '' && !answerFor(draft, field)}
-    >
-      {isStale(draft, field) && <Notice tone="warning" text={t(staleNotice)} />}
-      {offered && !isInField && (
+    <HintArea chip={chip} isWaiting={hints.isWaiting}>
+      {hints.isStale && <Notice tone="warning" text={t(staleNotice)} />}
+      {suggestion !== null && (
         <AppText
-          variant={variant}
-          language={language}
+          variant={isInField ? 'detail' : variant}
+          language={isInField ? undefined : language}
           color={palette.secondaryText}
           style={styles.suggestion}
         >
-          {offered.text}
+          {isInField ? t('suggested') : suggestion}
         </AppText>
       )}
-      {isInField && (
-        <AppText variant="detail" color={palette.secondaryText}>
-          {t('suggested')}
-        </AppText>
-      )}
-      {offered && isRough && (
+      {suggestion !== null && hints.isRough && (
         <AppText variant="caption" color={palette.secondaryText}>
           {t('readingMayBeOff')}
         </AppText>
       )}
-      {!offered &&
-        noticesFor(draft, packs, field).map(notice => (
-          <Notice
-            key={notice}
-            tone={notice === 'downloadFailed' ? 'error' : 'info'}
-            text={t(notice)}
-          />
-        ))}
-      {isHoldingSave && <Notice tone="error" text={t('saveAgainToKeep')} />}
+      {notice && <Notice text={t(notice)} />}
+      {advice && (
+        <Notice
+          tone={advice === 'downloadFailed' ? 'error' : 'info'}
+          text={t(advice)}
+        />
+      )}
+      {hints.isHoldingSave && (
+        <Notice tone="error" text={t('saveAgainToKeep')} />
+      )}
     </HintArea>
   );
-}
+});
 
 const styles = StyleSheet.create({
   suggestion: { alignSelf: 'flex-start', maxWidth: '100%' },

@@ -1,12 +1,18 @@
 import {
   answerFor,
   type Draft,
+  questionFor,
   suggestionFor,
   translatedField,
 } from '@/phrasebook/draft/draft';
+import type { EditorState } from '@/phrasebook/draft/editorState';
 import type { FieldName } from '@/phrasebook/draft/field';
 import type { DraftEvent } from '@/phrasebook/draft/nextDraft';
-import { whyNoReading } from '@/phrasebook/draft/staleness';
+import {
+  fieldHoldingSave,
+  isStale,
+  whyNoReading,
+} from '@/phrasebook/draft/staleness';
 import { isTooLong } from '@/phrasebook/phraseText';
 import { markToneDigits } from '@/romanization/pinyin/toneMarks';
 import type { Packs } from '@/stores/editorStore';
@@ -43,7 +49,7 @@ export function chipFor(
 }
 
 /** The pack that a field speaks of. The reverse one waits its turn, as one usually serves both. */
-export function packFor(draft: Draft, packs: Packs, field: FieldName) {
+function packFor(draft: Draft, packs: Packs, field: FieldName) {
   const isInTheWay =
     field === 'translation' ||
     (field === translatedField(draft) &&
@@ -67,4 +73,28 @@ export function noticesFor(draft: Draft, packs: Packs, field: FieldName) {
   return hasFailed
     ? (['suggestionUnavailable'] as const)
     : PACK_NOTICES[packFor(draft, packs, field)];
+}
+
+/** All that stands under a field, as plain values that are cheap to compare. */
+export function hintsFor(
+  { draft, step, packs }: EditorState & { packs: Packs },
+  field: FieldName,
+) {
+  const suggestion = chipFor(draft, field)?.text ?? null;
+  const [notice, advice] =
+    suggestion === null ? noticesFor(draft, packs, field) : [];
+  return {
+    suggestion,
+    notice,
+    advice,
+    isInField: suggestion === draft[field].clean,
+    isRough: field === 'reading' && !draft.readingSide?.isPinyin,
+    pack: packFor(draft, packs, field),
+    isStale: isStale(draft, field),
+    isHoldingSave:
+      step.name === 'confirming' &&
+      step.action === 'save' &&
+      fieldHoldingSave(draft) === field,
+    isWaiting: questionFor(draft, field) !== '' && !answerFor(draft, field),
+  };
 }

@@ -1,4 +1,4 @@
-import { type ComponentRef, useCallback, useMemo, useRef } from 'react';
+import { type ComponentRef, memo, useMemo, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   type RenderItemParams,
@@ -6,15 +6,16 @@ import DraggableFlatList, {
 import type { FlatList } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
+import type { LanguagePair } from '@/phrasebook/languages';
 import type { CollectionStore } from '@/stores/collectionStore';
 import type { ListedPhrase } from '@/stores/listedPhrase';
 
 import { CellsContext, DragCell } from './dragging/DragCell';
 import { useDrag } from './dragging/useDrag';
-import { PhraseRow, type RowContext } from './PhraseRow';
+import { PhraseRow } from './PhraseRow';
+import { ScrollToAdded, type ScrollToAddedHandle } from './ScrollToAdded';
 import { useReordering } from './useReordering';
 import { useRowLayout } from './useRowLayout';
-import { useScrollToAdded } from './useScrollToAdded';
 
 // Above the distance at which phones start to scroll, so scrolling wins.
 const DRAG_THRESHOLD = 12;
@@ -34,7 +35,7 @@ const UNANCHORED: object =
 
 interface DraggablePhraseListProps {
   store: CollectionStore;
-  rows: RowContext;
+  pair: LanguagePair;
   paddingBottom: number;
   /** Under a search's results it keeps its place, and draws nothing. */
   isCovered: boolean;
@@ -42,8 +43,14 @@ interface DraggablePhraseListProps {
 
 const idOf = (phrase: ListedPhrase) => phrase.id;
 
-export function DraggablePhraseList(props: DraggablePhraseListProps) {
-  const { store, rows, paddingBottom, isCovered } = props;
+function renderRow({ item, drag, isActive }: RenderItemParams<ListedPhrase>) {
+  return <PhraseRow phrase={item} isLifted={isActive} onLift={drag} />;
+}
+
+export const DraggablePhraseList = memo(function DraggablePhraseList(
+  props: DraggablePhraseListProps,
+) {
+  const { store, pair, paddingBottom, isCovered } = props;
   const phrases = useStore(store, state => state.phrases);
   const frame = useRef<ComponentRef<typeof View>>(null);
   const list = useRef<FlatList<ListedPhrase>>(null);
@@ -51,40 +58,19 @@ export function DraggablePhraseList(props: DraggablePhraseListProps) {
     list.current?.scrollToOffset({ offset, animated: false });
 
   const move = useReordering(store);
-  const layout = useRowLayout(rows.pair);
-  const onContentSizeChange = useScrollToAdded(store, scrollTo);
+  const layout = useRowLayout(pair);
+  const revealer = useRef<ScrollToAddedHandle>(null);
   const { cells, listProps } = useDrag({
     rows: phrases,
     layout,
+    isCovered,
     viewport: () => frame.current!.getBoundingClientRect(),
     paddingBottom,
     scrollTo,
+    onLift: store.markAddedAsSeen,
     onDrop: move,
   });
 
-  const renderRow = useCallback(
-    ({ item, drag, isActive }: RenderItemParams<ListedPhrase>) =>
-      isCovered ? (
-        <View style={{ height: layout.heightOf(item) }} />
-      ) : (
-        <PhraseRow
-          phrase={item}
-          context={rows}
-          isLifted={isActive}
-          reorder={{
-            lift() {
-              store.markAddedAsSeen();
-              drag();
-            },
-            nudge(step) {
-              const now = store.getState().phrases;
-              move(now, now.indexOf(item), now.indexOf(item) + step);
-            },
-          }}
-        />
-      ),
-    [isCovered, layout, rows, store, move],
-  );
   const padding = useMemo(() => ({ paddingBottom }), [paddingBottom]);
 
   return (
@@ -101,7 +87,7 @@ export function DraggablePhraseList(props: DraggablePhraseListProps) {
           keyExtractor={idOf}
           renderItem={renderRow}
           CellRendererComponent={DragCell}
-          onContentSizeChange={onContentSizeChange}
+          onContentSizeChange={() => revealer.current?.onContentSizeChange()}
           onScrollBeginDrag={store.markAddedAsSeen}
           scrollEnabled={!isCovered}
           activationDistance={DRAG_THRESHOLD}
@@ -115,8 +101,15 @@ export function DraggablePhraseList(props: DraggablePhraseListProps) {
           contentContainerStyle={padding}
         />
       </CellsContext>
+      <ScrollToAdded
+        ref={revealer}
+        store={store}
+        scrollToEnd={() =>
+          scrollTo(layout.offsetsOf(phrases).at(-1)! + paddingBottom)
+        }
+      />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,39 +10,50 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useSpeak } from '@/hooks/useSpeak';
 import { useMessages } from '@/i18n/useMessages';
 import { paths } from '@/navigation/paths';
-import type { Collection } from '@/phrasebook/model';
+import type { Collection, Phrase } from '@/phrasebook/model';
 import { isSearching } from '@/search/phraseSearch';
 import type { CollectionStore } from '@/stores/collectionStore';
 import { corner, PAGE_COLUMN, size, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
 import { DraggablePhraseList } from './DraggablePhraseList';
-import type { RowContext } from './PhraseRow';
+import { RowContext } from './PhraseRow';
 import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
+import { useReordering } from './useReordering';
 
 interface PhraseListBodyProps {
   store: CollectionStore;
   collection: Collection;
 }
 
-export function PhraseListBody({ store, collection }: PhraseListBodyProps) {
+export const PhraseListBody = memo(function PhraseListBody({
+  store,
+  collection,
+}: PhraseListBodyProps) {
   const { t } = useMessages();
   const router = useRouter();
   const paddingBottom = useInsets().bottom + space.m;
   const showsResults = useStore(store, state => isSearching(state.query));
   const isEmpty = useStore(store, state => state.phrases.length === 0);
   const speak = useSpeak(collection.secondLang);
+  const move = useReordering(store);
 
-  const rows = useMemo<RowContext>(
+  const rows = useMemo(
     () => ({
       pair: collection,
       speak,
-      show: ({ id }) => router.navigate(paths.phrase(collection.id, id)),
+      nudge({ id }: Phrase, step: -1 | 1) {
+        const { phrases } = store.getState();
+        const from = phrases.findIndex(row => row.id === id);
+        move(phrases, from, from + step);
+      },
+      show: ({ id }: Phrase) =>
+        router.navigate(paths.phrase(collection.id, id)),
     }),
-    [collection, speak, router],
+    [collection, speak, store, move, router],
   );
-  const listProps = { store, rows, paddingBottom };
+  const listProps = { store, pair: collection, paddingBottom };
 
   return (
     <View style={styles.column}>
@@ -58,15 +69,19 @@ export function PhraseListBody({ store, collection }: PhraseListBodyProps) {
         />
       </View>
       <View style={styles.lists}>
-        {!isEmpty && (
-          <DraggablePhraseList {...listProps} isCovered={showsResults} />
-        )}
-        {isEmpty && !showsResults && <CenteredMessage text={t('noPhrases')} />}
-        {showsResults && <SearchResults {...listProps} />}
+        <RowContext value={rows}>
+          {!isEmpty && (
+            <DraggablePhraseList {...listProps} isCovered={showsResults} />
+          )}
+          {isEmpty && !showsResults && (
+            <CenteredMessage text={t('noPhrases')} />
+          )}
+          {showsResults && <SearchResults {...listProps} />}
+        </RowContext>
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: { ...PAGE_COLUMN, flex: 1 },

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { createContext, memo, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { surfaces } from '@/components/ui/surfaces';
@@ -8,35 +8,43 @@ import type { ListedPhrase } from '@/stores/listedPhrase';
 import { RAISED_SHADOW, space } from '@/theme/metrics';
 import { palette } from '@/theme/palette';
 
-import { DragHandle, type Reorder } from './dragging/DragHandle';
+import { DragHandle } from './dragging/DragHandle';
 import { PhraseLines } from './PhraseLines';
 import { SpeakButton } from './SpeakButton';
 
 /** What all rows of a list share. */
-export interface RowContext {
+interface RowActions {
   pair: LanguagePair;
   show(phrase: ListedPhrase): void;
+  nudge(phrase: ListedPhrase, step: -1 | 1): void;
   speak(phrase: ListedPhrase): void;
 }
 
+export const RowContext = createContext<RowActions | null>(null);
+
 interface PhraseRowProps {
   phrase: ListedPhrase;
-  context: RowContext;
   isLifted?: boolean;
   /** What a search found in it. */
   marks?: Marks;
   /** Absent during a search. */
-  reorder?: Reorder;
+  onLift?(): void;
 }
 
 export const PhraseRow = memo(function PhraseRow(props: PhraseRowProps) {
-  const { phrase, context, isLifted, marks, reorder } = props;
+  const { phrase, isLifted, marks, onLift } = props;
+  const context = use(RowContext)!;
   return (
     <View
       testID="phrase-row"
       style={[surfaces.card, styles.row, isLifted && styles.lifted]}
     >
-      <DragHandle phrase={phrase} reorder={reorder} />
+      <DragHandle
+        phrase={phrase}
+        reorder={
+          onLift && { lift: onLift, nudge: step => context.nudge(phrase, step) }
+        }
+      />
       <PhraseLines
         phrase={phrase}
         pair={context.pair}

@@ -12,16 +12,17 @@ import { CenteredMessage } from '@/components/ui/CenteredMessage';
 import { DelayedSpinner } from '@/components/ui/DelayedSpinner';
 import { Notice } from '@/components/ui/Notice';
 import { useMessages } from '@/i18n/useMessages';
+import type { LanguagePair } from '@/phrasebook/languages';
 import { filterByQuery, markerFor } from '@/search/phraseSearch';
 import type { CollectionStore } from '@/stores/collectionStore';
 import { type ListedPhrase, readingLangOf } from '@/stores/listedPhrase';
 import { space } from '@/theme/metrics';
 
-import { PhraseRow, type RowContext } from './PhraseRow';
+import { PhraseRow } from './PhraseRow';
 
 interface SearchResultsProps {
   store: CollectionStore;
-  rows: RowContext;
+  pair: LanguagePair;
   paddingBottom: number;
 }
 
@@ -44,22 +45,22 @@ function ResultCell({ children, onLayout }: ViewProps) {
 /** A plain list: rows that can't be dragged are much cheaper to draw. */
 export function SearchResults({
   store,
-  rows,
+  pair,
   paddingBottom,
 }: SearchResultsProps) {
   const { t } = useMessages();
   const { phrases, query, status } = useStore(store);
   const list = useRef<FlatList<ListedPhrase>>(null);
   const matches = useMemo(
-    () => filterByQuery(phrases, query, readingLangOf(rows.pair)),
-    [phrases, query, rows.pair],
+    () => filterByQuery(phrases, query, readingLangOf(pair)),
+    [phrases, query, pair],
   );
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  const marksOf = markerFor(query, readingLangOf(rows.pair));
+  const marksOf = markerFor(query, readingLangOf(pair));
 
   return (
     <FlatList
@@ -68,7 +69,7 @@ export function SearchResults({
       keyExtractor={positionKey}
       CellRendererComponent={ResultCell}
       renderItem={({ item }) => (
-        <PhraseRow phrase={item} context={rows} marks={marksOf(item)} />
+        <PhraseRow phrase={item} marks={marksOf(item)} />
       )}
       ListHeaderComponent={
         <Notice text={t('reorderOffInSearch')} style={styles.hint} />

@@ -1,4 +1,11 @@
-import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import {
+  createContext,
+  memo,
+  type ReactNode,
+  use,
+  useEffect,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   type SharedValue,
@@ -31,6 +38,8 @@ interface Cells {
   fingerY: SharedValue<number>;
   scroll: SharedValue<number>;
   landing: SharedValue<number>;
+  /** Set while rows are hidden, and only keep their room. */
+  blankHeightOf: ((row: ListedPhrase) => number) | null;
   onMeasured(row: ListedPhrase, height: number): void;
 }
 
@@ -47,9 +56,9 @@ interface DragCellProps {
  * In a drag each cell is exactly as tall as the layout says, so a row's place
  * never depends on when its neighbours are drawn or measured.
  */
-export function DragCell({ onFocusCapture, ...props }: DragCellProps) {
-  const { index } = props;
-  const { drag } = use(CellsContext)!;
+function Cell({ onFocusCapture, ...props }: DragCellProps) {
+  const { item, index } = props;
+  const { drag, blankHeightOf } = use(CellsContext)!;
   const isLifted = index === drag?.from;
 
   // A list keeps its focused cell mounted, however far it scrolls.
@@ -65,6 +74,7 @@ export function DragCell({ onFocusCapture, ...props }: DragCellProps) {
     setLast({ index, isDragging, drops: last.drops + Number(wasDropped) });
   }
 
+  if (blankHeightOf) return <View style={{ height: blankHeightOf(item) }} />;
   return (
     <View
       collapsable={false}
@@ -77,6 +87,12 @@ export function DragCell({ onFocusCapture, ...props }: DragCellProps) {
     </View>
   );
 }
+
+// The list makes each cell's children anew at every render, from these two alone.
+export const DragCell = memo(
+  Cell,
+  (before, now) => before.item === now.item && before.index === now.index,
+);
 
 function ShiftingRow({ item, index, children }: DragCellProps) {
   const { drag, fingerY, scroll, landing, onMeasured } = use(CellsContext)!;

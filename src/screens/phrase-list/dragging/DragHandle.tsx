@@ -1,4 +1,4 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import Equal from 'lucide-react-native/icons/equal';
 import { Platform, StyleSheet } from 'react-native';
 
 import { browserKeys } from '@/components/ui/browserKeys';
@@ -14,7 +14,7 @@ const LONG_PRESS_MS = 200;
 const KEEPS_ITS_TOUCH: object =
   Platform.OS === 'web' ? { touchAction: 'none', cursor: 'grab' } : {};
 
-export interface Reorder {
+interface Reorder {
   lift(): void;
   nudge(step: -1 | 1): void;
 }
@@ -29,7 +29,7 @@ export function DragHandle({ phrase, reorder }: DragHandleProps) {
   return (
     <IconButton
       testID="drag-handle"
-      icon={GripVertical}
+      icon={Equal}
       size={iconSize.card}
       label={t('reorder', { phrase: phrase.sourceText })}
       color={reorder ? palette.secondaryText : palette.outline}

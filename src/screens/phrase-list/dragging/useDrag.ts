@@ -18,10 +18,12 @@ type LibraryValues = Parameters<NonNullable<ListProps['onAnimValInit']>>[0];
 interface DragOptions {
   rows: readonly ListedPhrase[];
   layout: RowLayout;
+  isCovered: boolean;
   /** The part of the window that the list fills. */
   viewport(): { top: number; height: number };
   paddingBottom: number;
   scrollTo(offset: number): void;
+  onLift(): void;
   onDrop(rows: readonly ListedPhrase[], from: number, to: number): void;
 }
 
@@ -30,7 +32,8 @@ interface DragOptions {
  * row is and lands, and how the list scrolls, go by the finger and the layout.
  */
 export function useDrag(options: DragOptions) {
-  const { rows, layout, viewport, paddingBottom, scrollTo, onDrop } = options;
+  const { rows, layout, isCovered, viewport, paddingBottom, scrollTo, onDrop } =
+    options;
   const [drag, setDrag] = useState<Drag | null>(null);
   const library = useRef<LibraryValues>(null);
   const fingerY = useSharedValue(0);
@@ -77,12 +80,13 @@ export function useDrag(options: DragOptions) {
       fingerY,
       scroll,
       landing,
+      blankHeightOf: isCovered ? layout.heightOf : null,
       onMeasured(row: ListedPhrase, height: number) {
         if (!layout.recordHeight(row, height)) return;
         setDrag(now => now && { ...now, offsets: layout.offsetsOf(now.rows) });
       },
     }),
-    [drag, fingerY, scroll, landing, layout],
+    [drag, fingerY, scroll, landing, layout, isCovered],
   );
 
   // Rows that arrive meanwhile would end the drag, so they wait for it.
@@ -101,6 +105,7 @@ export function useDrag(options: DragOptions) {
     onAnimValInit: (values: LibraryValues) => void (library.current = values),
 
     onDragBegin(from: number) {
+      options.onLift();
       const offsets = layout.offsetsOf(rows);
       const scrolled = library.current?.scrollOffset.get() ?? 0;
       scroll.set(scrolled);

@@ -1,5 +1,10 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import {
+  type Ref,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+} from 'react';
 import { useStore } from 'zustand';
 
 import type { CollectionStore } from '@/stores/collectionStore';
@@ -7,30 +12,39 @@ import type { CollectionStore } from '@/stores/collectionStore';
 // How long rows drawn at the end may go on replacing their guessed heights.
 const SETTLING_MS = 600;
 
+export interface ScrollToAddedHandle {
+  onContentSizeChange(): void;
+}
+
+interface ScrollToAddedProps {
+  ref: Ref<ScrollToAddedHandle>;
+  store: CollectionStore;
+  scrollToEnd(): void;
+}
+
 /**
  * Holds the list at its end after a phrase is added, until that end is read and
- * drawn. Returns the list's `onContentSizeChange`.
+ * drawn. As a hook, it would redraw the list at each change of screen.
  */
-export function useScrollToAdded(
-  store: CollectionStore,
-  scrollTo: (offset: number) => void,
-) {
-  const contentHeight = useRef(0);
+export function ScrollToAdded({ ref, store, scrollToEnd }: ScrollToAddedProps) {
   const addedId = useStore(store, state => state.addedId);
   const isRead = useStore(store, state => state.status === 'complete');
   const isRevealing = useIsFocused() && addedId !== null;
 
-  const scrollToEnd = useEffectEvent(() => scrollTo(contentHeight.current));
+  useImperativeHandle(ref, () => ({
+    onContentSizeChange() {
+      if (isRevealing) scrollToEnd();
+    },
+  }));
+
+  const reveal = useEffectEvent(scrollToEnd);
   useEffect(() => {
     if (!isRevealing) return undefined;
-    scrollToEnd();
+    reveal();
     if (!isRead) return undefined;
     const timer = setTimeout(store.markAddedAsSeen, SETTLING_MS);
     return () => clearTimeout(timer);
   }, [isRevealing, isRead, addedId, store]);
 
-  return (_width: number, height: number) => {
-    if (height > 0) contentHeight.current = height;
-    if (isRevealing) scrollTo(contentHeight.current);
-  };
+  return null;
 }
