@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme/metrics';
@@ -6,7 +7,7 @@ import { palette } from '@/theme/palette';
 import { AppText } from './AppText';
 
 /** Set into the top edge of the box after it, which repeats it for screen readers. */
-export function FieldLabel({ text }: { text: string }) {
+export const FieldLabel = memo(function FieldLabel({ text }: { text: string }) {
   return (
     <View aria-hidden style={styles.notch}>
       <AppText variant="caption" color={palette.blue}>
@@ -14,7 +15,7 @@ export function FieldLabel({ text }: { text: string }) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // In the flow, so that a label that wraps pushes the box down.

@@ -94,7 +94,8 @@ export const DraggablePhraseList = memo(function DraggablePhraseList(
           animationConfig={SETTLE}
           initialNumToRender={8}
           maxToRenderPerBatch={6}
-          windowSize={3}
+          // So that clearing a search draws one screenful first.
+          windowSize={isCovered ? 1 : 3}
           keyboardShouldPersistTaps="handled"
           containerStyle={styles.fill}
           style={cells.drag && UNANCHORED}
