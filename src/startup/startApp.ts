@@ -69,10 +69,8 @@ async function run(device: Device, storage: Storage, show: Show) {
     const hasCollections =
       lastCollectionId !== null || !(await storage.collections.isEmpty());
     const registry = createCollectionRegistry(storage, lastCollectionId);
-    // Read while the first screens mount, so that the list opens with its rows.
-    const rowsRead =
-      lastCollectionId !== null &&
-      firstRows(registry.storeOf(lastCollectionId));
+    if (lastCollectionId !== null)
+      await readFirstRows(storage, registry.storeOf(lastCollectionId));
     show({
       launchTarget: launchTarget(hasCollections, lastCollectionId),
       registry,
@@ -84,7 +82,6 @@ async function run(device: Device, storage: Storage, show: Show) {
       transliterator: device.transliterator,
       filePicker: device.filePicker,
     });
-    await rowsRead;
     await expectSound(storage);
     return storage;
   } catch {
@@ -97,11 +94,16 @@ async function expectSound(storage: Storage) {
   if ((await storage.getReady()) === 'damaged') throw new Error('Damaged');
 }
 
-function firstRows(store: CollectionStore): Promise<void> {
+/** So that the list opens with rows. The check goes next, and runs while they are drawn. */
+function readFirstRows(
+  storage: Storage,
+  store: CollectionStore,
+): Promise<void> {
   return new Promise(resolve => {
     const stopWatching = store.subscribe(({ status }) => {
       if (status === 'loading') return;
       stopWatching();
+      void storage.getReady();
       resolve();
     });
     void store.load();
