@@ -294,6 +294,8 @@ test('a finger on a row scrolls the list, and opens nothing', async ({
 test('arrow keys move a row and keep its focus', async ({ page }) => {
   await launchWith(page, numbered(4));
   await row(page, 1).getByTestId('drag-handle').focus();
+  // A long press by key lifts nothing.
+  await page.keyboard.press('Enter', { delay: 500 });
   await page.keyboard.press('ArrowDown');
   await page.keyboard.press('ArrowDown');
   await expectShownInOrder(page, 2, 3, 1, 4);

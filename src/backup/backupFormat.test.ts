@@ -36,6 +36,8 @@ test.each([
       unit => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
     ),
   ],
+  ['times with an offset', TEXT.replace(/(\d)Z"/g, '$1+00:00"')],
+  ['capitals in an origin', TEXT.replaceAll('"machine"', '"Machine "')],
   ['a field of its own', edited(backup => (backup.note = 'Japan'))],
 ])('a backup re-saved with %s is the same', (_, text) => {
   expect(decode(text)).toEqual(collections);

@@ -7,23 +7,33 @@ export type Unchecked = Partial<Record<string, unknown>>;
 
 // Ids go into links, where `new` is taken.
 const USABLE_ID = /^[\w-]{4,64}$/;
-const ISO_TIME = /^\d{4}-\d\d-\d\dT[\d:.]{8,12}Z$/;
-
-const matching = (pattern: RegExp, value: unknown) =>
-  typeof value === 'string' && pattern.test(value) ? value : undefined;
+const ISO_TIME = /^\d{4}-\d\d-\d\d[T ]/;
 
 const textFrom = (value: unknown) =>
   typeof value === 'string' ? cleanText(value) : '';
+
+const keywordFrom = (value: unknown) =>
+  String(value).normalize('NFKC').toLowerCase().replace(/\W/g, '');
+
+function timeFrom(value: unknown): string | undefined {
+  const text = String(value);
+  const time = ISO_TIME.test(text) ? Date.parse(text.replace(' ', 'T')) : NaN;
+  return Number.isNaN(time) ? undefined : new Date(time).toISOString();
+}
 
 export function fieldsOf(value: unknown): Unchecked {
   return typeof value === 'object' && value !== null ? value : {};
 }
 
-export function provenanceFrom(record: Unchecked): Provenance {
+export function provenanceFrom({
+  id,
+  createdAt,
+  updatedAt,
+}: Unchecked): Provenance {
   return {
-    id: matching(USABLE_ID, record.id),
-    createdAt: matching(ISO_TIME, record.createdAt),
-    updatedAt: matching(ISO_TIME, record.updatedAt),
+    id: typeof id === 'string' && USABLE_ID.test(id) ? id : undefined,
+    createdAt: timeFrom(createdAt),
+    updatedAt: timeFrom(updatedAt),
   };
 }
 
@@ -40,10 +50,12 @@ export function pairFrom(record: Unchecked): LanguagePair | null {
 
 /** Text of unknown origin counts as the user's own. Lengths are left to the caller. */
 export function contentFrom(record: Unchecked): PhraseContent {
-  const { translationOrigin: origin, romanizationOrigin } = record;
+  const origin = keywordFrom(record.translationOrigin);
   const romanization = textFrom(record.romanization) || null;
   const readingOrigin =
-    romanizationOrigin === 'suggested' ? romanizationOrigin : 'edited';
+    keywordFrom(record.romanizationOrigin) === 'suggested'
+      ? 'suggested'
+      : 'edited';
   return {
     sourceText: textFrom(record.sourceText),
     translation: textFrom(record.translation),
