@@ -20,7 +20,7 @@ import { ScreenFailure } from './ScreenFailure';
 import { StorageGate } from './StorageGate';
 import { ToastHost } from './ToastHost';
 
-// The drag library passes dependency lists, which draws a warning for each row.
+// The drag library passes dependency lists, which draws warnings.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 prepareLists();
 

@@ -1,9 +1,12 @@
-import { usePathname } from 'expo-router';
+import { usePathname, useSegments } from 'expo-router';
 import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useInsets } from '@/components/layout/useInsets';
 import { Toast } from '@/components/ui/Toast';
 import { useApp } from '@/hooks/useApp';
+import { size, space } from '@/theme/metrics';
 
 import { RepairToast } from './RepairToast';
 
@@ -11,6 +14,10 @@ export function ToastHost() {
   const { toasts } = useApp();
   const toast = useStore(toasts, state => state.toast);
   const screen = usePathname();
+  const { bottom, side } = useInsets();
+  // The large view has its buttons at the bottom.
+  const barHeight =
+    useSegments().at(-1) === '[phraseId]' ? size.largeButton + space.xl : 0;
 
   // A message is about the screen that it appeared on.
   useEffect(() => {
@@ -23,6 +30,29 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast, toasts]);
 
-  if (!toast) return <RepairToast />;
-  return <Toast text={toast.text} link={toast.link} onClose={toasts.hide} />;
+  return (
+    <View
+      style={[
+        styles.anchor,
+        { bottom: bottom + barHeight, marginHorizontal: side },
+      ]}
+    >
+      {toast ? (
+        <Toast text={toast.text} link={toast.link} onClose={toasts.hide} />
+      ) : (
+        <RepairToast />
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  anchor: {
+    position: 'absolute',
+    start: space.l,
+    end: space.l,
+    marginBottom: space.l,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+});

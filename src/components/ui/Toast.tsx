@@ -9,10 +9,6 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Tappable } from './Tappable';
 import { useAnnouncement } from './useAnnouncement';
-import { useInsets } from '../layout/useInsets';
-
-// Above the large view's buttons.
-const CLEARANCE = size.largeButton + 2 * space.l;
 
 interface ToastProps {
   text: string;
@@ -23,62 +19,47 @@ interface ToastProps {
 export function Toast({ text, link, onClose }: ToastProps) {
   const { t } = useMessages();
   const announced = useAnnouncement(text);
-  const { bottom, side } = useInsets();
   return (
-    <View
-      style={[
-        styles.anchor,
-        { bottom: bottom + CLEARANCE, marginHorizontal: side },
-      ]}
-    >
-      <View style={styles.toast}>
-        <View style={styles.message}>
-          <AppText
-            {...announced}
-            color={palette.onBlue}
-            style={link ? styles.textOverLink : styles.textAlone}
-          >
-            {text}
-          </AppText>
-          {link && (
-            <Tappable
-              role="link"
-              style={styles.link}
-              onPress={() => {
-                onClose();
-                link.onPress();
-              }}
-            >
-              <AppText
-                variant="link"
-                color={palette.onBlue}
-                style={styles.linkText}
-              >
-                {link.label}
-              </AppText>
-            </Tappable>
-          )}
-        </View>
-        <IconButton
-          icon={X}
-          size={iconSize.card}
-          label={t('close')}
+    <View style={styles.toast}>
+      <View style={styles.message}>
+        <AppText
+          {...announced}
           color={palette.onBlue}
-          onPress={onClose}
-        />
+          style={link ? styles.textOverLink : styles.textAlone}
+        >
+          {text}
+        </AppText>
+        {link && (
+          <Tappable
+            role="link"
+            style={styles.link}
+            onPress={() => {
+              onClose();
+              link.onPress();
+            }}
+          >
+            <AppText
+              variant="link"
+              color={palette.onBlue}
+              style={styles.linkText}
+            >
+              {link.label}
+            </AppText>
+          </Tappable>
+        )}
       </View>
+      <IconButton
+        icon={X}
+        size={iconSize.card}
+        label={t('close')}
+        color={palette.onBlue}
+        onPress={onClose}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  anchor: {
-    position: 'absolute',
-    start: space.l,
-    end: space.l,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
   toast: {
     width: '100%',
     maxWidth: size.dialogWidth,
