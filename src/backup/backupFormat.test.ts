@@ -3,8 +3,10 @@ import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 
 import { EN_ES, EN_RU, openBook, phrase } from '@/test/book';
+import { createFilePickerStandIn } from '@/test/standIns/filePicker';
 
-import { decodeBackup, encodeBackup } from './backupFormat';
+import { decodeBackup, encodeBackup, MAX_BACKUP_BYTES } from './backupFormat';
+import { saveBackup } from './backups';
 
 const TEXT = readFileSync(require.resolve('./fixtures/version1.json'), 'utf8');
 const { collections } = JSON.parse(TEXT);
@@ -78,6 +80,21 @@ test.each([
 
 test.each(['utf16le', 'latin1'])('%s is refused, never misread', encoding => {
   expect(decode(`\ufeff${TEXT} é`, encoding)).toEqual({ fault: 'notUtf8' });
+});
+
+test('a phrase edited since the backup is neither overwritten nor added again', async () => {
+  const book = await openBook({ labels: ['A'] });
+  const backup = await book.storage.copyOut();
+  await book.storage.phrases.update(book.id, book.idOf('A'), phrase('B'));
+  await book.storage.copyIn(backup);
+  expect(book.stored()).toEqual(['B']);
+});
+
+test('a backup too large to restore is not written', async () => {
+  const picker = createFilePickerStandIn();
+  const phrases = [phrase('a'.repeat(MAX_BACKUP_BYTES / 2))];
+  const outcome = await saveBackup(picker, async () => [{ ...EN_ES, phrases }]);
+  expect([outcome, picker.name]).toEqual([{ fault: 'tooLarge' }, null]);
 });
 
 test('restoring keeps what is there, adds the rest in order, and adds nothing twice', async () => {

@@ -1,4 +1,5 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { DatabaseSync } from 'node:sqlite';
 
 import * as fc from 'fast-check';
 
@@ -118,6 +119,10 @@ test.each([
   ['the collections', zero(1)],
   ["a table's definition", flipInText('source_text TEXT')],
   ['a language code', bytes => flip(bytes.indexOf('enru') + 3, 4)(bytes)],
+  [
+    "a phrase's collection",
+    bytes => flip(bytes.lastIndexOf('Phrase 55 ') - 1, 0)(bytes),
+  ],
   ['the read-only mark', flip(18, 1)],
   ['the version', flip(63, 1)],
 ])('damage to %s loses nothing, not even the order', async (_, spoil) => {
@@ -141,6 +146,27 @@ test.each([
     isWhole: true,
     isReadOnly: false,
   });
+});
+
+test('a phrase whose collection is gone, in table and index alike, is found a home', async () => {
+  const { path } = fileWith(bytes => bytes);
+  const file = new DatabaseSync(path, { enableForeignKeyConstraints: false });
+  file.exec(
+    "UPDATE phrases SET collection_id = 'lost' WHERE source_text = 'Phrase 5'",
+  );
+  file.close();
+  expect(sourcesOf(await launchOn(path))).toContain('Phrase 5');
+});
+
+test("no bit of a page's first row pointers hides the rows after it", async () => {
+  const page = Math.floor(sound.bytes.lastIndexOf('Phrase 30') / PAGE);
+  const failures = [];
+  for (let at = 8; at < 20; at++) {
+    for (let which = 0; which < 8; which++) {
+      failures.push(...(await faultsAfter(flip(page * PAGE + at, which))));
+    }
+  }
+  expect(failures).toEqual([]);
 });
 
 test('a repair that stops at any statement loses nothing more', async () => {

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { failStatement } from '@/test/databaseFile';
+import { READING, SOURCE, TRANSLATION } from '@/test/fieldLabels';
 import {
   alerts,
   button,
@@ -15,9 +16,6 @@ import {
 } from '@/test/launchApp';
 import { SPAIN } from '@/test/samples';
 
-const SOURCE = /^Phrase · /;
-const TRANSLATION = /^Translation · /;
-const READING = /^Reading · /;
 const INSTALLED = { 'en>es': 'installed' };
 const NEWEST = 'SELECT * FROM phrases ORDER BY sort_index DESC LIMIT 1';
 

@@ -3,6 +3,7 @@ import {
   slowStatements,
   statementsOf,
 } from '@/test/databaseFile';
+import { READING, SOURCE, TRANSLATION } from '@/test/fieldLabels';
 import {
   alerts,
   editPhrase,
@@ -17,16 +18,13 @@ import {
 } from '@/test/launchApp';
 import { CHINA } from '@/test/samples';
 
-const SOURCE = /^Phrase · /;
-const TRANSLATION = /^Translation · /;
-const READING = /^Reading · /;
 const DRAFTS = 'SELECT * FROM drafts';
 
 async function typeNewPhrase() {
   const app = await launchApp({
     collections: [CHINA],
     pairs: { 'en>zh-Hans': 'installed' },
-    answers: { Left: '左' },
+    answers: { Left: '左', Right: '右' },
   });
   await tap('Add phrase');
   await type(SOURCE, 'Left');
@@ -94,6 +92,46 @@ test.each([
   for (const name of buttons) await tap(name);
   await wait(1000);
   expect(app.stored(DRAFTS)).toEqual([]);
+});
+
+test('the editor after a Save is fresh', async () => {
+  await typeNewPhrase();
+  await tap('Save');
+  await tap('Add phrase');
+  expect(field(SOURCE)).toHaveDisplayValue('');
+});
+
+test('a fill that a kill left behind its source catches up', async () => {
+  const app = await typeNewPhrase();
+  await type(SOURCE, 'Right');
+  await wait(300);
+  await app.relaunch();
+  await tap('Add phrase');
+  expect(field(TRANSLATION)).toHaveDisplayValue('右');
+});
+
+test('what a slow Save failed to store is kept, also when keeping was behind', async () => {
+  const app = await typeNewPhrase();
+  app.sqlite.beforeStatement = async sql => {
+    if (sql === 'COMMIT') await new Promise(resume => setTimeout(resume, 1000));
+    if (sql.includes('INTO phrases')) throw new Error('Injected fault');
+  };
+  for (const text of ['zu', 'zuo']) {
+    await type(READING, text);
+    await wait(300);
+  }
+  await tap('Save');
+  await wait(5000);
+  expect(app.stored(DRAFTS)[0].content).toContain('"zuo"');
+
+  await type(READING, 'dzwo');
+  app.sqlite.beforeStatement = async sql => {
+    if (!sql.includes('INTO phrases')) return;
+    await new Promise((_, fail) => setTimeout(fail, 1000));
+  };
+  await tap('Save');
+  await wait(1000);
+  expect(app.stored(DRAFTS)[0].content).toContain('"dzwo"');
 });
 
 test('undoing the change removes it', async () => {

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { TextInput } from 'react-native';
 
 import { slowStatements } from '@/test/databaseFile';
+import { READING, SOURCE, TRANSLATION } from '@/test/fieldLabels';
 import {
   alerts,
   button,
@@ -16,9 +17,6 @@ import {
   wait,
 } from '@/test/launchApp';
 
-const SOURCE = /^Phrase · /;
-const TRANSLATION = /^Translation · /;
-const READING = /^Reading · /;
 const CHECK_TRANSLATION = 'The phrase changed. Check the translation';
 const CHECK_READING = 'The text changed. Check the reading';
 const SAVE_AGAIN = 'Not saved. Save again to keep it';

@@ -176,6 +176,15 @@ describe('speech', () => {
     },
   );
 
+  test('the toast about a voice goes by itself', async () => {
+    await launchApp({ collections: [SPAIN], voices: ['en-US'] });
+    await tap('Play: Thank you');
+    await wait(7000);
+    expect(alerts()).toHaveLength(1);
+    await wait(1000);
+    expect(alerts()).toEqual([]);
+  });
+
   test('9. No voice installed', async () => {
     await launchApp({ collections: [SPAIN] });
     await tap('Play: Thank you');

@@ -1,0 +1,3 @@
+export const SOURCE = /^Phrase · /;
+export const TRANSLATION = /^Translation · /;
+export const READING = /^Reading · /;
