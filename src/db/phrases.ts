@@ -40,12 +40,18 @@ export function phrasesTable(queue: WorkQueue, newId: () => string) {
     /** Up to `limit` phrases in the user's order, from the top or past a row. */
     readPage(collectionId: string, afterId: string | null, limit: number) {
       const { from, values } = rowsAfter(collectionId, afterId);
-      return queue.read(sql =>
-        sql.getAllAsync<Phrase>(`SELECT ${PHRASE_COLUMNS} ${from} LIMIT ?`, [
-          ...values,
-          limit,
-        ]),
-      );
+      return queue.read(async (sql): Promise<Phrase[]> => {
+        // One text crosses from SQLite much faster than a thousand rows do.
+        const [page] = await sql.getAllAsync<{ json: string }>(
+          `SELECT json_group_array(json_object('id', id, 'sourceText', sourceText,
+             'translation', translation, 'romanization', romanization,
+             'translationOrigin', translationOrigin,
+             'romanizationOrigin', romanizationOrigin)) AS json
+           FROM (SELECT ${PHRASE_COLUMNS} ${from} LIMIT ?)`,
+          [...values, limit],
+        );
+        return JSON.parse(page!.json);
+      });
     },
 
     /** Adds a phrase at the bottom and resolves to its id. */
