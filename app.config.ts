@@ -8,7 +8,7 @@ const config: ExpoConfig = {
   name: 'Phrasebook',
   slug: 'personal-phrasebook',
   scheme: 'phrasebook',
-  version: '1.0.0',
+  version: '1.1.0',
   icon: './assets/icons/app.png',
   primaryColor: BLUE,
   userInterfaceStyle: 'light',

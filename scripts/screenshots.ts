@@ -29,6 +29,14 @@ const SCENES: Record<string, [string, (page: Page) => Promise<unknown>]> = {
       await page.getByTestId('search').fill('zhan');
     },
   ],
+  large: [
+    'en',
+    async page => {
+      await launchWith(page, CHINA);
+      await page.getByTestId('phrase-text').nth(2).click();
+      await page.getByTestId('shown-translation').waitFor();
+    },
+  ],
   arabic: ['ar', page => launchWith(page, JAPAN_FROM_ARABIC)],
 };
 
@@ -44,6 +52,8 @@ async function takeScreenshots() {
         deviceScaleFactor: 1.5,
       });
       await arrange(page);
+      // Lets text be measured, and a pressed button come up.
+      await page.waitForTimeout(500);
       await page.screenshot({ path: `docs/screenshots/${name}.png` });
     }
   } finally {
