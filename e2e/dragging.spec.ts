@@ -2,7 +2,14 @@ import { numbered } from '@/test/samples';
 
 import { slowLaterPages } from './support/browserStandIns';
 import { launchWith, queryStored } from './support/phrasebookFile';
-import { dragOnto, lift, press } from './support/pointer';
+import {
+  centreOf,
+  dragOnto,
+  lift,
+  LONG_PRESS_MS,
+  press,
+  touchscreen,
+} from './support/pointer';
 import {
   addPhrase,
   boxOf,
@@ -220,6 +227,28 @@ test.describe('the row stays under the finger, and lands there', () => {
     await expect.poll(() => boxOf(row(page, 1))).toEqual(before);
     await dragOnto(row(page, 6), row(page, 5), 'touch');
     expect(await storedOrder(page)).toEqual([1, 2, 3, 4, 6, 5]);
+  });
+
+  test('a second finger that stays longer does not take it', async ({
+    page,
+  }) => {
+    await launchWith(page, numbered(6));
+    const handle = row(page, 1).getByTestId('drag-handle');
+    const thumb = { ...(await centreOf(handle)), id: 0 };
+    const stray = { ...(await centreOf(row(page, 6))), id: 1 };
+    const target = await centreOf(row(page, 2));
+    const touch = await touchscreen(page);
+    await touch('touchStart', thumb);
+    await page.waitForTimeout(LONG_PRESS_MS);
+    while (thumb.y < target.y) {
+      thumb.y += 10;
+      await touch('touchMove', thumb);
+    }
+    await touch('touchStart', thumb, stray);
+    await touch('touchEnd', thumb);
+    await touch('touchMove', { ...stray, y: stray.y + 6 });
+    await touch('touchEnd');
+    expect(await storedOrder(page)).toEqual([2, 1, 3, 4, 5, 6]);
   });
 
   test('lifted while pages still arrive, it stays lifted', async ({ page }) => {

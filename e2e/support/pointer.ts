@@ -6,7 +6,18 @@ export type PointerKind = 'mouse' | 'touch';
 
 const FRAME_MS = 16;
 const STEP = 10;
-const LONG_PRESS_MS = 450;
+export const LONG_PRESS_MS = 450;
+
+/** An end names the fingers that leave, or none for all of them. */
+export async function touchscreen(page: Page) {
+  const cdp = await page.context().newCDPSession(page);
+  return async (
+    type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+    ...touchPoints: (Point & { id?: number })[]
+  ) => {
+    await cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
+  };
+}
 
 async function rawPointer(page: Page, kind: PointerKind) {
   if (kind === 'mouse') {
@@ -18,16 +29,12 @@ async function rawPointer(page: Page, kind: PointerKind) {
       cancel: () => mouse.up(),
     };
   }
-  const cdp = await page.context().newCDPSession(page);
-  const touch = (type: 'touchStart' | 'touchMove') => (x: number, y: number) =>
-    cdp.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
-  const end = (type: 'touchEnd' | 'touchCancel') => () =>
-    cdp.send('Input.dispatchTouchEvent', { type, touchPoints: [] });
+  const touch = await touchscreen(page);
   return {
-    down: touch('touchStart'),
-    move: touch('touchMove'),
-    up: end('touchEnd'),
-    cancel: end('touchCancel'),
+    down: (x: number, y: number) => touch('touchStart', { x, y }),
+    move: (x: number, y: number) => touch('touchMove', { x, y }),
+    up: () => touch('touchEnd'),
+    cancel: () => touch('touchCancel'),
   };
 }
 

@@ -30,6 +30,7 @@ import type { Translator } from '@/translation/Translator';
 // The most typing that a kill can take, and the least time between two writes.
 const KEEP_AFTER_MS = 250;
 
+// Loading the Pinyin dictionary any sooner would hold up the first paint.
 const OPENING_MS = 100;
 
 interface Dependencies {
@@ -160,7 +161,6 @@ export function createEditorStore(dependencies: Dependencies) {
 
     start() {
       checkPacks();
-      // Loading the Pinyin dictionary would hold up the first paint.
       suggesters.reading?.askAfterPause(
         questionFor(store.getState().draft, 'reading'),
         OPENING_MS,
