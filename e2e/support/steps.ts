@@ -56,6 +56,8 @@ export async function editPhrase(page: Page, text: string) {
 export async function save(page: Page) {
   await tap(page.getByTestId('save'));
   await page.getByTestId('source').waitFor({ state: 'detached' });
+  // The address follows a moment later, and a reload goes by it.
+  await page.waitForURL('**/collections/*');
 }
 
 export async function boxOf(locator: Locator) {
